@@ -1,0 +1,65 @@
+import pTimeout from 'p-timeout';
+
+import { getSettings, updateSettings } from '../db/settings-queries';
+import { SECOND_MS, toUtcString } from '../domain/instant';
+import type { Product, PurchaseOutcome } from '../services/purchase-service';
+import type { AppContext } from './app-context';
+import { commitWrite } from './commit';
+
+const STORE_TIMEOUT = { milliseconds: 10 * SECOND_MS };
+
+export function loadProducts(app: AppContext): Promise<Product[] | 'storeUnavailable'> {
+  return callStore(app, pTimeout(app.purchases.getProducts(), STORE_TIMEOUT));
+}
+
+/** Saves the store's answer. Without one, the cached entitlement stays until it expires. */
+export async function refreshPremium(app: AppContext): Promise<void> {
+  const wasActive = getSettings(app.database).premiumActive;
+  const answer = await callStore(app, pTimeout(app.purchases.isPremiumActive(), STORE_TIMEOUT));
+  // A purchase that completed during the check is newer than the answer.
+  const isOutdated = getSettings(app.database).premiumActive !== wasActive;
+  if (answer !== 'storeUnavailable' && !isOutdated) {
+    saveEntitlement(app, answer);
+  }
+}
+
+/** Has no timeout: the user may spend minutes in the store's own dialog. */
+export async function purchasePremium(
+  app: AppContext,
+  productId: string,
+): Promise<PurchaseOutcome | 'storeUnavailable'> {
+  const outcome = await callStore(app, app.purchases.purchase(productId));
+  if (outcome === 'purchased') {
+    saveEntitlement(app, true);
+  }
+  return outcome;
+}
+
+export async function restorePremium(
+  app: AppContext,
+): Promise<'restored' | 'nothingToRestore' | 'storeUnavailable'> {
+  const answer = await callStore(app, pTimeout(app.purchases.restore(), STORE_TIMEOUT));
+  if (answer === 'storeUnavailable') {
+    return answer;
+  }
+  saveEntitlement(app, answer);
+  return answer ? 'restored' : 'nothingToRestore';
+}
+
+async function callStore<Answer>(
+  app: AppContext,
+  request: Promise<Answer>,
+): Promise<Answer | 'storeUnavailable'> {
+  try {
+    return await request;
+  } catch (error) {
+    app.logError(error);
+    return 'storeUnavailable';
+  }
+}
+
+function saveEntitlement(app: AppContext, premiumActive: boolean): void {
+  commitWrite(app, (nowMs) => {
+    updateSettings(app.database, { premiumActive, premiumCheckedAt: toUtcString(nowMs) });
+  });
+}

@@ -1,0 +1,47 @@
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { CyclePreset } from '../domain/cycle';
+import type { Machine } from '../domain/machine';
+import type { Run } from '../domain/run';
+import { type Database, cacheStatement } from './database';
+import { IS_ACTIVE_MACHINE } from './machine-queries';
+import { IS_OPEN_RUN, cyclePresets, machines, runs } from './schema';
+
+export interface MachineState {
+  machine: Machine;
+  openRun: Run | null;
+  /** The preset last run on the machine, which may be another machine's; else its first. */
+  quickStartPreset: CyclePreset | null;
+}
+
+const QUICK_START_PRESET_ID = sql`coalesce(
+  (select preset_id from ${runs} where machine_id = ${machines.id} and preset_id is not null
+    order by started_at_utc desc, rowid desc limit 1),
+  (select id from ${cyclePresets} where machine_id = ${machines.id} order by sort_order limit 1)
+)`;
+
+const selectMachineStates = cacheStatement((database) =>
+  database
+    .select({ machine: machines, openRun: runs, quickStartPreset: cyclePresets })
+    .from(machines)
+    .leftJoin(runs, and(eq(runs.machineId, machines.id), IS_OPEN_RUN))
+    .leftJoin(cyclePresets, eq(cyclePresets.id, QUICK_START_PRESET_ID))
+    .where(IS_ACTIVE_MACHINE)
+    .orderBy(machines.sortOrder)
+    .prepare(),
+);
+
+export function getMachineStates(database: Database): MachineState[] {
+  return selectMachineStates(database).all();
+}
+
+/** Returns the dryers that are not running, with the empty ones before those that are Done. */
+export function getFreeDryers(database: Database): Machine[] {
+  const dryers = getMachineStates(database).filter(
+    ({ machine }) => machine.machineType === 'dryer',
+  );
+  return [
+    ...dryers.filter(({ openRun }) => openRun === null),
+    ...dryers.filter(({ openRun }) => openRun?.status === 'finished'),
+  ].map(({ machine }) => machine);
+}

@@ -1,0 +1,115 @@
+import { type Cycle, MAX_EARLY_ALERT_MIN, isValidDuration, isValidEarlyAlert } from './cycle';
+import { type DraftErrors, normalizeText, parseWholeNumber, validateName } from './draft';
+import { formatDuration, splitDuration } from './duration-format';
+import type { Preferences } from './settings';
+import type { SoundId } from './sound';
+
+const MAX_HOURS = 9;
+const MAX_MINUTES = 59;
+
+export interface DurationDraft {
+  hours: string;
+  minutes: string;
+}
+
+export interface CycleDraft extends DurationDraft {
+  name: string;
+  earlyAlertMin: string;
+  soundId: SoundId;
+}
+
+export function toDurationSec({ hours, minutes }: DurationDraft): number {
+  return parseWholeNumber(hours) * 3600 + parseWholeNumber(minutes) * 60;
+}
+
+export function toDurationDraft(durationSec: number): DurationDraft {
+  const { hours, minutes } = splitDuration(durationSec);
+  return { hours: toNumberText(hours), minutes: toNumberText(minutes) };
+}
+
+/** Zero is left blank, so that the user can type without deleting it first. */
+export function toNumberText(value: number): string {
+  return value === 0 ? '' : String(value);
+}
+
+export function createCycleDraft(preferences: Preferences): CycleDraft {
+  return toCycleDraft({
+    name: '',
+    durationSec: 0,
+    earlyAlertMin: preferences.defaultEarlyAlertMin,
+    soundId: preferences.defaultSoundId,
+  });
+}
+
+export function toCycleDraft({ name, durationSec, earlyAlertMin, soundId }: Cycle): CycleDraft {
+  return {
+    name,
+    ...toDurationDraft(durationSec),
+    earlyAlertMin: toNumberText(earlyAlertMin),
+    soundId,
+  };
+}
+
+export function toCycle(draft: CycleDraft): Cycle {
+  return {
+    name: normalizeText(draft.name),
+    durationSec: toDurationSec(draft),
+    earlyAlertMin: parseWholeNumber(draft.earlyAlertMin),
+    soundId: draft.soundId,
+  };
+}
+
+export function validateCycleDraft(draft: CycleDraft): DraftErrors<CycleDraft> {
+  const { hours, minutes } = validateDuration(draft, 'A cycle must be at least 1 minute');
+  const durationSec = hours || minutes ? Infinity : toDurationSec(draft);
+  return {
+    name: validateName(draft.name),
+    hours,
+    minutes,
+    earlyAlertMin: validateEarlyAlert(draft.earlyAlertMin, durationSec),
+  };
+}
+
+export function validateTimeLeftDraft(draft: DurationDraft): DraftErrors<DurationDraft> {
+  return validateDuration(draft, 'Time left must be at least 1 minute');
+}
+
+/** Without `durationSec`, only the range of the number is checked. */
+export function validateEarlyAlert(text: string, durationSec = Infinity): string | undefined {
+  const earlyAlertMin = parseWholeNumber(text);
+  if (!isValidEarlyAlert(earlyAlertMin, Infinity)) {
+    return `Early alert must be a whole number from 0 to ${MAX_EARLY_ALERT_MIN}`;
+  }
+  if (!isValidEarlyAlert(earlyAlertMin, durationSec)) {
+    return 'Early alert must be shorter than the cycle';
+  }
+  return undefined;
+}
+
+function validateDuration(
+  draft: DurationDraft,
+  tooShortMessage: string,
+): DraftErrors<DurationDraft> {
+  const hours = validateHours(parseWholeNumber(draft.hours));
+  const minutes = validateMinutes(parseWholeNumber(draft.minutes));
+  if (hours || minutes) {
+    return { hours, minutes };
+  }
+  return isValidDuration(toDurationSec(draft)) ? {} : { minutes: tooShortMessage };
+}
+
+function validateHours(hours: number): string | undefined {
+  return hours <= MAX_HOURS ? undefined : `Hours must be a whole number from 0 to ${MAX_HOURS}`;
+}
+
+function validateMinutes(minutes: number): string | undefined {
+  if (minutes <= MAX_MINUTES) {
+    return undefined;
+  }
+  // Many machines display the time in minutes alone.
+  if (isValidDuration(minutes * 60)) {
+    const equivalent = formatDuration(minutes * 60);
+    return `Minutes must be from 0 to ${MAX_MINUTES}. For ${minutes} minutes, enter ${equivalent}`;
+  }
+  return `Minutes must be a whole number from 0 to ${MAX_MINUTES}`;
+}
