@@ -5,6 +5,10 @@ import type { TimeSettings } from '../../src/domain/time-zone';
 import type { Services } from '../../src/services/services';
 import { type FakeClock, createFakeClock } from './fake-clock';
 import {
+  type FakeLiveActivityService,
+  createFakeLiveActivityService,
+} from './fake-live-activity-service';
+import {
   type FakeNotificationService,
   createFakeNotificationService,
 } from './fake-notification-service';
@@ -23,6 +27,7 @@ interface RecordedCalls {
 export interface FakeServices extends Services {
   clock: FakeClock;
   notifications: FakeNotificationService;
+  liveActivities: FakeLiveActivityService;
   purchases: FakePurchaseService;
   recordedCalls: RecordedCalls;
 }
@@ -55,6 +60,7 @@ export function createFakeServices(options: FakeServicesOptions): FakeServices {
     notifications: createFakeNotificationService(storage, clock, () => {
       recordedCalls.systemSettingsOpenCount += 1;
     }),
+    liveActivities: createFakeLiveActivityService(storage, clock),
     purchases: createFakePurchaseService(storage),
     haptics: {
       playLightImpact() {

@@ -16,8 +16,9 @@ export interface AppContext extends Services {
   /** The time that the screens show. Actions read the clock itself. */
   time: Store<LocalTime>;
   alertStatus: Store<AlertStatus>;
-  /** Runs one reconcile pass at a time. */
+  /** Each queue runs one reconcile pass at a time. */
   alertQueue: LimitFunction;
+  liveActivityQueue: LimitFunction;
 }
 
 /** Rejects if the database cannot be opened or migrated. */
@@ -35,6 +36,7 @@ export async function createAppContext(services: Services): Promise<AppContext> 
       hasFailure: false,
     }),
     alertQueue: pLimit(1),
+    liveActivityQueue: pLimit(1),
   };
 }
 

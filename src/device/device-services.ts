@@ -6,6 +6,7 @@ import { createAppearanceService } from './appearance';
 import { clock } from './clock';
 import { openDatabase } from './database';
 import { haptics } from './haptics';
+import { createLiveActivityService } from './live-activities';
 import { logError } from './log-error';
 import { createNotificationService } from './notifications';
 import { purchases } from './purchases';
@@ -21,6 +22,7 @@ export function createDeviceServices(): Services {
     logError,
     clock,
     notifications: createNotificationService(),
+    liveActivities: createLiveActivityService(),
     purchases,
     haptics,
     sounds: createSoundService(),

@@ -2,6 +2,7 @@ import type { Database } from '../db/database';
 import type { ThemePreference } from '../domain/settings';
 import type { SoundId } from '../domain/sound';
 import type { Clock } from './clock';
+import type { LiveActivityService } from './live-activity-service';
 import type { NotificationService } from './notification-service';
 import type { PurchaseService } from './purchase-service';
 
@@ -37,6 +38,7 @@ export interface Services {
   logError(error: unknown): void;
   clock: Clock;
   notifications: NotificationService;
+  liveActivities: LiveActivityService;
   purchases: PurchaseService;
   haptics: HapticsService;
   sounds: SoundService;
