@@ -2,7 +2,7 @@ import type { Database } from '../db/database';
 import { getMachine } from '../db/machine-queries';
 import { getPreset } from '../db/preset-queries';
 import { deleteRunRow, getOpenRun, getRun, saveRun } from '../db/run-queries';
-import { type Run, isOpen } from '../domain/run';
+import { type Run, isDue, isOpen, toFinished } from '../domain/run';
 import type { AppContext } from './app-context';
 import { commitWrite } from './commit';
 
@@ -31,14 +31,14 @@ export function applyRunChanges(database: Database, changes: RunChange[]): void 
 /** Reverts all of an action's changes, or none if a later action conflicts with one of them. */
 export function undoRunChanges(app: AppContext, changes: RunChange[]): 'undone' | 'conflict' {
   const { database } = app;
-  return commitWrite(app, () => {
+  return commitWrite(app, (nowMs) => {
     if (!changes.every((change) => canRevert(database, change, changes))) {
       return 'conflict';
     }
     const reversals = changes.map(({ runId, before, after }) => ({
       runId,
       before: after,
-      after: before && refreshReferences(database, before),
+      after: before && toRestored(database, before, nowMs),
     }));
     applyRunChanges(database, reversals.reverse());
     return 'undone';
@@ -66,12 +66,12 @@ function getPhase(run: Run | null): 'missing' | 'open' | 'closed' {
   return isOpen(run) ? 'open' : 'closed';
 }
 
-/** Since `run` was read, its preset may have been deleted or its machine renamed. */
-function refreshReferences(database: Database, run: Run): Run {
+/** Since `run` was read, its end may have passed, its preset been deleted or its machine renamed. */
+function toRestored(database: Database, run: Run, nowMs: number): Run {
   const preset = run.presetId === null ? undefined : getPreset(database, run.presetId);
   const machine = isOpen(run) ? getMachine(database, run.machineId) : undefined;
   return {
-    ...run,
+    ...(isDue(run, nowMs) ? toFinished(run) : run),
     presetId: preset?.id ?? null,
     machineNameSnapshot: machine?.name ?? run.machineNameSnapshot,
   };
