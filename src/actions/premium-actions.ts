@@ -14,11 +14,14 @@ export function loadProducts(app: AppContext): Promise<Product[] | 'storeUnavail
 
 /** Saves the store's answer. Without one, the cached entitlement stays until it expires. */
 export async function refreshPremium(app: AppContext): Promise<void> {
-  const wasActive = getSettings(app.database).premiumActive;
+  const before = getSettings(app.database);
   const answer = await callStore(app, pTimeout(app.purchases.isPremiumActive(), STORE_TIMEOUT));
-  // A purchase that completed during the check is newer than the answer.
-  const isOutdated = getSettings(app.database).premiumActive !== wasActive;
-  if (answer !== 'storeUnavailable' && !isOutdated) {
+  const after = getSettings(app.database);
+  // A purchase or a renewal that completed during the check is newer than a negative answer.
+  const wasGrantedMeanwhile =
+    after.premiumActive &&
+    (!before.premiumActive || after.premiumCheckedAt !== before.premiumCheckedAt);
+  if (answer === true || (answer === false && !wasGrantedMeanwhile)) {
     saveEntitlement(app, answer);
   }
 }
