@@ -1,3 +1,4 @@
+import { getMachine } from '../db/machine-queries';
 import {
   deletePresetRow,
   getPresetCount,
@@ -20,6 +21,10 @@ export function createPreset(app: AppContext, machineId: string, cycle: Cycle): 
   const { database } = app;
   assertValidCycle(cycle);
   return commitWrite(app, (nowMs) => {
+    // The foreign key accepts an archived machine, whose preset could never be deleted.
+    if (!getMachine(database, machineId)) {
+      throw new Error(`Cannot create a preset: machineId=${machineId} is deleted or unknown`);
+    }
     if (!canCreatePreset(getPresetCount(database), getSettings(database), nowMs)) {
       return { outcome: 'presetLimitReached' };
     }

@@ -1,5 +1,8 @@
 export const MAX_NAME_LENGTH = 40;
 
+/** Only whitespace, zero-width characters and direction marks, which pasted text often carries. */
+const BLANK_TEXT = /^[\s\u200B-\u200F\u202A-\u202E\u2060-\u2069]*$/;
+
 /** The message for each field of a draft. A valid field has none. */
 export type DraftErrors<Draft> = Partial<Record<keyof Draft, string>>;
 
@@ -48,5 +51,5 @@ export function validateLength(text: string, maxLength: number): string | undefi
 }
 
 export function validateName(name: string): string | undefined {
-  return normalizeText(name) === '' ? 'Enter a name' : validateLength(name, MAX_NAME_LENGTH);
+  return BLANK_TEXT.test(name) ? 'Enter a name' : validateLength(name, MAX_NAME_LENGTH);
 }

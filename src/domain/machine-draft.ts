@@ -44,5 +44,5 @@ function getNextName(name: string): string {
   if (digits === undefined) {
     return '';
   }
-  return name.slice(0, -digits.length) + String(Number(digits) + 1).padStart(digits.length, '0');
+  return name.slice(0, -digits.length) + String(BigInt(digits) + 1n).padStart(digits.length, '0');
 }
