@@ -1,3 +1,9 @@
+import { editMachine } from './machine-actions';
+import { reconcileLiveActivities } from './reconcile-live-activities';
+import { resumeApp } from './resume-app';
+import { extendRun, finishRunNow, setTimeLeft, stopRun, unloadRun } from './run-actions';
+import { undoRunChanges } from './run-change';
+import { updateStore } from './store';
 import {
   advanceMinutes,
   createTestApp,
@@ -9,12 +15,6 @@ import {
 } from '../../test/test-app';
 import { START_UTC } from '../../test/test-services';
 import { MINUTE_MS } from '../domain/instant';
-import { editMachine } from './machine-actions';
-import { reconcileLiveActivities } from './reconcile-live-activities';
-import { resumeApp } from './resume-app';
-import { extendRun, finishRunNow, setTimeLeft, stopRun, unloadRun } from './run-actions';
-import { undoRunChanges } from './run-change';
-import { updateStore } from './store';
 
 const START_MS = Date.parse(START_UTC);
 
