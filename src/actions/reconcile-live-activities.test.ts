@@ -16,10 +16,8 @@ import {
 import { START_UTC } from '../../test/test-services';
 import { MINUTE_MS } from '../domain/instant';
 
-const START_MS = Date.parse(START_UTC);
-
 function getInstantMs(minutesAfterStart) {
-  return START_MS + minutesAfterStart * MINUTE_MS;
+  return Date.parse(START_UTC) + minutesAfterStart * MINUTE_MS;
 }
 
 async function getShownContents(app) {
@@ -39,8 +37,7 @@ beforeEach(async () => {
 });
 
 describe('with a 90-minute run', () => {
-  let machine;
-  let run;
+  let machine, run;
 
   beforeEach(async () => {
     machine = createTestMachine(app);
@@ -199,8 +196,7 @@ test('with activities disabled, a run gets its alert and no error is logged', as
 });
 
 describe('over the limit', () => {
-  let firstRun;
-  let secondRun;
+  let firstRun, secondRun;
 
   beforeEach(async () => {
     updateStore(app.liveActivities.state, { maxActiveCount: 1 });
