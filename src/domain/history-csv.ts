@@ -23,7 +23,8 @@ const COLUMNS = [
 /** Writes the times in `timeZone`, in a form that spreadsheets read as dates in every locale. */
 export function formatHistoryCsv(runs: Run[], timeZone: string): string {
   function formatDateTime(instantMs: number): string {
-    return getWallClock(instantMs, timeZone).format('YYYY-MM-DD HH:mm:ss');
+    // This runs three times per row, and `format('YYYY-MM-DD HH:mm:ss')` is several times slower.
+    return getWallClock(instantMs, timeZone).toISOString().slice(0, 19).replace('T', ' ');
   }
 
   const rows = runs.map((run) => {
