@@ -1,10 +1,14 @@
 import { drizzle } from 'drizzle-orm/sql-js';
+import { TextDecoder } from 'node:util';
 import initSqlJs from 'sql.js';
 
 import { createFakeServices } from '../dev/fakes/fake-services';
 import { createMemoryStorage } from '../dev/fakes/persisted-store';
 import { updateStore } from '../src/actions/store';
 import * as schema from '../src/db/schema';
+
+// sql.js decodes every text value with this global. Expo's polyfill makes reads 10 times slower.
+globalThis.TextDecoder = TextDecoder;
 
 /** Monday 11 January 2027, 13:05 in Berlin. */
 export const START_UTC = '2027-01-11T12:05:00.000Z';
