@@ -1,6 +1,6 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = ['p-limit', 'p-timeout', 'yocto-queue'];
+const ES_MODULE_PACKAGES = ['lucide-react-native', 'p-limit', 'p-timeout', 'yocto-queue'];
 const [packagePattern, ...otherPatterns] = transformIgnorePatterns;
 
 function createProject(platform, testMatch) {
@@ -11,6 +11,8 @@ function createProject(platform, testMatch) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    // Lucide's icons are .mjs files, which the preset does not transform.
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
       ...otherPatterns,

@@ -1,11 +1,12 @@
 import { and, eq, sql } from 'drizzle-orm';
 
+import { type Database, cacheStatement } from './database';
+import { IS_ACTIVE_MACHINE, getMachine } from './machine-queries';
+import { getOpenRun } from './run-queries';
+import { IS_OPEN_RUN, cyclePresets, machines, runs } from './schema';
 import type { CyclePreset } from '../domain/cycle';
 import type { Machine } from '../domain/machine';
 import type { Run } from '../domain/run';
-import { type Database, cacheStatement } from './database';
-import { IS_ACTIVE_MACHINE } from './machine-queries';
-import { IS_OPEN_RUN, cyclePresets, machines, runs } from './schema';
 
 export interface MachineState {
   machine: Machine;
@@ -44,4 +45,9 @@ export function getFreeDryers(database: Database): Machine[] {
     ...dryers.filter(({ openRun }) => openRun === null),
     ...dryers.filter(({ openRun }) => openRun?.status === 'finished'),
   ].map(({ machine }) => machine);
+}
+
+/** Returns the machine unless it is deleted or running. */
+export function getStartableMachine(database: Database, id: string): Machine | undefined {
+  return getOpenRun(database, id)?.status === 'running' ? undefined : getMachine(database, id);
 }

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { AccessibilityInfo } from 'react-native';
 
-import type { Services } from '../services/services';
 import { createAppearanceService } from './appearance';
 import { clock } from './clock';
 import { openDatabase } from './database';
@@ -12,6 +12,7 @@ import { createNotificationService } from './notifications';
 import { purchases } from './purchases';
 import { sharing } from './sharing';
 import { createSoundService } from './sounds';
+import type { Services } from '../services/services';
 
 /** Call it once, before the first render: it holds the splash screen and handles notifications. */
 export function createDeviceServices(): Services {
@@ -20,6 +21,7 @@ export function createDeviceServices(): Services {
     openDatabase,
     createId: randomUUID,
     logError,
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     clock,
     notifications: createNotificationService(),
     liveActivities: createLiveActivityService(),

@@ -12,9 +12,12 @@ export interface DurationDraft {
   minutes: string;
 }
 
-export interface CycleDraft extends DurationDraft {
-  name: string;
+export interface EarlyAlertDraft {
   earlyAlertMin: string;
+}
+
+export interface CycleDraft extends DurationDraft, EarlyAlertDraft {
+  name: string;
   soundId: SoundId;
 }
 
@@ -72,6 +75,10 @@ export function validateCycleDraft(draft: CycleDraft): DraftErrors<CycleDraft> {
 
 export function validateTimeLeftDraft(draft: DurationDraft): DraftErrors<DurationDraft> {
   return validateDuration(draft, 'Time left must be at least 1 minute');
+}
+
+export function validateEarlyAlertDraft(draft: EarlyAlertDraft): DraftErrors<EarlyAlertDraft> {
+  return { earlyAlertMin: validateEarlyAlert(draft.earlyAlertMin) };
 }
 
 /** Without `durationSec`, only the range of the number is checked. */

@@ -36,6 +36,7 @@ export interface Services {
   createId(): string;
   /** Records an error that the app has handled, in the local log only. */
   logError(error: unknown): void;
+  isScreenReaderEnabled(): Promise<boolean>;
   clock: Clock;
   notifications: NotificationService;
   liveActivities: LiveActivityService;

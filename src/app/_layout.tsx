@@ -1,0 +1,5 @@
+export {
+  RootLayout as default,
+  ErrorBoundary,
+  unstable_settings,
+} from '../screens/root/root-layout';

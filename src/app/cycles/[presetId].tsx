@@ -1,0 +1,1 @@
+export { EditCycleScreen as default } from '../../screens/cycle-form/edit-cycle-screen';

@@ -1,0 +1,1 @@
+export { DefaultEarlyAlertScreen as default } from '../screens/settings/default-early-alert-screen';

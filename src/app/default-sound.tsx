@@ -1,0 +1,1 @@
+export { DefaultSoundScreen as default } from '../screens/settings/default-sound-screen';

@@ -1,0 +1,1 @@
+export { EditMachineScreen as default } from '../../../screens/machine-form/edit-machine-screen';

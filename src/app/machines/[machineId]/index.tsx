@@ -1,0 +1,1 @@
+export { MachineDetailScreen as default } from '../../../screens/machine-detail/machine-detail-screen';

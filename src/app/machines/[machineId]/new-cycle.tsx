@@ -1,0 +1,1 @@
+export { AddCycleScreen as default } from '../../../screens/cycle-form/add-cycle-screen';

@@ -1,0 +1,1 @@
+export { StartCycleScreen as default } from '../../../screens/start-cycle/start-cycle-screen';

@@ -1,0 +1,1 @@
+export { AddMachineScreen as default } from '../../screens/machine-form/add-machine-screen';

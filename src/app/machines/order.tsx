@@ -1,0 +1,1 @@
+export { MachineOrderScreen as default } from '../../screens/machine-order/machine-order-screen';

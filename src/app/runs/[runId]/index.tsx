@@ -1,0 +1,1 @@
+export { RunDetailScreen as default } from '../../../screens/run-detail/run-detail-screen';

@@ -1,0 +1,1 @@
+export { MoveToDryerScreen as default } from '../../../screens/start-cycle/move-to-dryer-screen';

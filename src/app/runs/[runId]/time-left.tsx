@@ -1,0 +1,1 @@
+export { TimeLeftScreen as default } from '../../../screens/time-left/time-left-screen';

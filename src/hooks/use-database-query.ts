@@ -1,0 +1,23 @@
+import { useMemo, useSyncExternalStore } from 'react';
+
+import { useApp } from './use-app';
+import type { Database } from '../db/database';
+
+/**
+ * Runs `query` during the first render, and again after each commit.
+ * `query` and `argument` must be stable between renders.
+ */
+export function useDatabaseQuery<Result>(query: (database: Database) => Result): Result;
+export function useDatabaseQuery<Result, Argument>(
+  query: (database: Database, argument: Argument) => Result,
+  argument: Argument,
+): Result;
+export function useDatabaseQuery(
+  query: (database: Database, argument: unknown) => unknown,
+  argument?: unknown,
+): unknown {
+  const { database, revision } = useApp();
+  const currentRevision = useSyncExternalStore(revision.subscribe, revision.get);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- currentRevision stands for the rows.
+  return useMemo(() => query(database, argument), [query, database, argument, currentRevision]);
+}

@@ -1,0 +1,54 @@
+import {
+  type DefaultValues,
+  type FieldErrors,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+  useForm,
+} from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
+
+import { useErrorGuard } from './use-error-guard';
+import type { DraftErrors } from '../domain/draft';
+
+interface DraftForm<Draft extends FieldValues> {
+  form: UseFormReturn<Draft>;
+  /** Calls `saveDraft` if the draft is valid. A failed write shows a message and keeps the draft. */
+  submitDraft(saveDraft: (draft: Draft) => void): void;
+  /** Shows an error that depends on more than the draft. The next edit clears it. */
+  showError(field: FieldPath<Draft>, message: string): void;
+}
+
+/** react-hook-form, with the validation rules of the domain layer. */
+export function useDraftForm<Draft extends FieldValues>(
+  initialDraft: DefaultValues<Draft>,
+  validateDraft: (draft: Draft) => DraftErrors<Draft>,
+): DraftForm<Draft> {
+  const guardErrors = useErrorGuard();
+  const form = useForm<Draft>({
+    defaultValues: initialDraft,
+    resolver(draft) {
+      const fieldErrors = Object.entries(validateDraft(draft))
+        .filter(([, message]) => message !== undefined)
+        .map(([field, message]) => [field, { type: 'validate', message }]);
+      if (fieldErrors.length === 0) {
+        return { values: draft, errors: {} };
+      }
+      return { values: {}, errors: Object.fromEntries(fieldErrors) };
+    },
+  });
+
+  return {
+    form,
+    submitDraft: (saveDraft) => void guardErrors(form.handleSubmit(saveDraft, announceErrors)),
+    showError(field, message) {
+      form.setError(field, { message }, { shouldFocus: true });
+      AccessibilityInfo.announceForAccessibility(message);
+    },
+  };
+}
+
+function announceErrors(errors: FieldErrors): void {
+  const messages = Object.values(errors).map((error) => error?.message);
+  AccessibilityInfo.announceForAccessibility(messages.join('. '));
+}

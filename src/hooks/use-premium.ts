@@ -1,0 +1,9 @@
+import { useDatabaseQuery } from './use-database-query';
+import { useTime } from './use-time';
+import { getSettings } from '../db/settings-queries';
+import { isPremium } from '../domain/premium';
+
+export function useIsPremium(): boolean {
+  const settings = useDatabaseQuery(getSettings);
+  return useTime(({ nowMs }) => isPremium(settings, nowMs));
+}

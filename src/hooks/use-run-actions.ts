@@ -1,0 +1,76 @@
+import { formatNewEndMessage, formatUnloadedMessage } from './run-messages';
+import { useApp } from './use-app';
+import { useErrorGuard } from './use-error-guard';
+import { deleteRun, extendRun, finishRunNow, stopRun, unloadRun } from '../actions/run-actions';
+import { type RunChange, type RunResult, undoRunChanges } from '../actions/run-change';
+import { type StartRequest, startRun } from '../actions/start-run';
+import type { Run } from '../domain/run';
+import { useSetSnackbar } from '../ui/snackbar-provider';
+
+export interface RunActions {
+  startRun(request: StartRequest): void;
+  stopRun(runId: string): void;
+  finishRunNow(runId: string): void;
+  unloadRun(runId: string): void;
+  extendRun(runId: string): void;
+  deleteRun(runId: string): void;
+}
+
+/** The run actions as the screens offer them: with a confirmation, and Undo where it applies. */
+export function useRunActions(): RunActions {
+  const app = useApp();
+  const setSnackbar = useSetSnackbar();
+  const guardErrors = useErrorGuard();
+
+  function undoChanges(changes: RunChange[]): void {
+    void guardErrors(() => {
+      if (undoRunChanges(app, changes) === 'conflict') {
+        setSnackbar({ text: 'Couldn’t undo: the machine has changed since.', isError: true });
+      }
+    });
+  }
+
+  // A refusal needs no message: it means a double tap, or a state that the screen now shows.
+  function applyWithUndo(action: () => RunResult, formatMessage: (run: Run) => string): void {
+    void guardErrors(() => {
+      const result = action();
+      if (result.outcome === 'applied') {
+        setSnackbar({
+          text: formatMessage(result.run),
+          action: { label: 'Undo', onPress: () => undoChanges(result.changes) },
+        });
+      }
+    });
+  }
+
+  return {
+    startRun: (request) =>
+      applyWithUndo(
+        () => startRun(app, request),
+        (run) => `${run.cycleNameSnapshot} started on ${run.machineNameSnapshot}`,
+      ),
+    stopRun: (runId) =>
+      applyWithUndo(
+        () => stopRun(app, runId),
+        (run) => `${run.machineNameSnapshot} stopped`,
+      ),
+    finishRunNow: (runId) =>
+      applyWithUndo(
+        () => finishRunNow(app, runId),
+        (run) => `${run.machineNameSnapshot} marked as finished`,
+      ),
+    unloadRun: (runId) => applyWithUndo(() => unloadRun(app, runId), formatUnloadedMessage),
+    deleteRun: (runId) =>
+      applyWithUndo(
+        () => deleteRun(app, runId),
+        () => 'Record deleted',
+      ),
+    extendRun: (runId) =>
+      void guardErrors(() => {
+        const result = extendRun(app, runId);
+        if (result.outcome === 'applied') {
+          setSnackbar({ text: formatNewEndMessage(result.run, app.time.get()) });
+        }
+      }),
+  };
+}

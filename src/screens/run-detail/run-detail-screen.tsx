@@ -1,0 +1,24 @@
+import { Stack, router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { RunButtons } from './run-buttons';
+import { RunDial } from './run-dial';
+import { RunTimeline } from './run-timeline';
+import { getRunWithMachine } from '../../db/run-queries';
+import { useRouteRecord } from '../../hooks/use-route-record';
+import { StackScreen } from '../../ui/screen';
+
+export function RunDetailScreen(): ReactNode {
+  const { runId } = useLocalSearchParams<{ runId: string }>();
+  const record = useRouteRecord(getRunWithMachine, runId, router.back);
+  return (
+    record && (
+      <StackScreen>
+        <Stack.Screen options={{ title: record.run.machineNameSnapshot }} />
+        <RunDial {...record} />
+        <RunTimeline run={record.run} />
+        <RunButtons {...record} />
+      </StackScreen>
+    )
+  );
+}

@@ -1,0 +1,54 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import Flag from 'lucide-react-native/icons/flag';
+import Play from 'lucide-react-native/icons/play';
+import Shirt from 'lucide-react-native/icons/shirt';
+import type { ReactNode } from 'react';
+
+import { type Run, getEarlyAlertMs, getEndMs } from '../../domain/run';
+import { formatStartZone } from '../../domain/run-format';
+import { formatTimeAndDay } from '../../domain/time-format';
+import { useMinuteTime } from '../../hooks/use-time';
+import { ListCard } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+
+const END_ROWS = {
+  running: { icon: Flag, label: 'Ends' },
+  finished: { icon: Flag, label: 'Finished' },
+  unloaded: { icon: Flag, label: 'Finished' },
+  cancelled: { icon: CircleStop, label: 'Stopped' },
+};
+
+export function RunTimeline({ run }: { run: Run }): ReactNode {
+  const time = useMinuteTime();
+  const earlyAlertMs = getEarlyAlertMs(run);
+  return (
+    <ListCard>
+      <ListRow
+        icon={Play}
+        label="Started"
+        value={formatTimeAndDay(Date.parse(run.startedAtUtc), time)}
+        description={formatStartZone(run, time) ?? undefined}
+      />
+      {run.status === 'running' && (
+        <ListRow
+          icon={BellRing}
+          label="Early alert"
+          value={earlyAlertMs === null ? 'Off' : formatTimeAndDay(earlyAlertMs, time)}
+        />
+      )}
+      <ListRow {...END_ROWS[run.status]} value={formatTimeAndDay(getEndMs(run), time)} />
+      {run.status === 'unloaded' && (
+        <ListRow
+          icon={Shirt}
+          label="Unloaded"
+          value={
+            run.unloadedAtUtc === null
+              ? 'Not recorded'
+              : formatTimeAndDay(Date.parse(run.unloadedAtUtc), time)
+          }
+        />
+      )}
+    </ListCard>
+  );
+}

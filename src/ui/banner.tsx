@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconGlyph } from './icon';
+import { Text } from './text';
+import { RADIUS, SPACING, TONES, TOUCH_TARGET_SIZE, type Tone, useTheme } from './theme';
+import { Touchable } from './touchable';
+
+interface BannerProps {
+  tone: Tone;
+  icon: IconGlyph;
+  title: string;
+  description?: string;
+  action?: { label: string; onPress(): void };
+}
+
+export function Banner({ tone, icon, title, description, action }: BannerProps): ReactNode {
+  const { colors } = useTheme();
+  const { foreground, background } = TONES[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
+      <Icon glyph={icon} color={foreground} />
+      <View style={styles.content}>
+        <View accessible role="alert">
+          <Text variant="bodyStrong" color={foreground}>
+            {title}
+          </Text>
+          {description !== undefined && (
+            <Text variant="secondary" color={foreground}>
+              {description}
+            </Text>
+          )}
+        </View>
+        {action && (
+          <Touchable
+            aria-label={action.label}
+            onPress={() => action.onPress()}
+            style={[styles.action, { backgroundColor: colors.surface }]}
+          >
+            <Text variant="secondaryStrong" color={foreground}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.lg, borderRadius: RADIUS.card },
+  content: { flex: 1, gap: SPACING.md },
+  action: {
+    minHeight: TOUCH_TARGET_SIZE,
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.button,
+  },
+});

@@ -1,0 +1,35 @@
+import { type ReactNode, useState } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { createAnimatedComponent, useReducedMotion } from 'react-native-reanimated';
+
+const AnimatedPressable = createAnimatedComponent(Pressable);
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  'aria-label': string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The base of every control: it requires a name, has a role, and shows that it is pressed. */
+export function Touchable({ role = 'button', style, ...props }: TouchableProps): ReactNode {
+  const [isPressed, setIsPressed] = useState(false);
+  const isMotionReduced = useReducedMotion();
+  const restingOpacity = props.disabled ? 0.5 : 1;
+  return (
+    <AnimatedPressable
+      {...props}
+      role={role}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[
+        style,
+        {
+          opacity: isPressed ? 0.7 : restingOpacity,
+          transform: [{ scale: isPressed && !isMotionReduced ? 0.98 : 1 }],
+          transitionProperty: ['opacity', 'transform'],
+          transitionDuration: isMotionReduced ? 0 : 120,
+        },
+      ]}
+    />
+  );
+}
