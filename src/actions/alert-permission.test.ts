@@ -1,3 +1,6 @@
+import { sendTestAlert } from './alert-permission';
+import { updatePreferences } from './settings-actions';
+import { updateStore } from './store';
 import {
   createTestApp,
   createTestMachine,
@@ -6,9 +9,6 @@ import {
   startTestRun,
 } from '../../test/test-app';
 import { getOpenRuns } from '../db/run-queries';
-import { sendTestAlert } from './alert-permission';
-import { updatePreferences } from './settings-actions';
-import { updateStore } from './store';
 
 test('there is no permission prompt before the first start', async () => {
   const app = await relaunchTestApp(await createTestApp({ permission: 'askable' }));

@@ -1,12 +1,12 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 
+import { type Store, createStore } from './store';
 import type { Database } from '../db/database';
 import { migrateDatabase } from '../db/migrate-database';
 import type { AlertStatus } from '../domain/alert-status';
 import type { LocalTime } from '../domain/time-zone';
 import type { Clock } from '../services/clock';
 import type { Services } from '../services/services';
-import { type Store, createStore } from './store';
 
 /** The services and the in-memory state of one launch. Every action takes it first. */
 export interface AppContext extends Services {

@@ -1,3 +1,6 @@
+import { deleteMachine, editMachine, reorderMachines } from './machine-actions';
+import { stopRun } from './run-actions';
+import { startRun } from './start-run';
 import {
   COTTON,
   advanceMinutes,
@@ -11,9 +14,6 @@ import {
 import { getMachines } from '../db/machine-queries';
 import { getPresetCount } from '../db/preset-queries';
 import { getRun } from '../db/run-queries';
-import { deleteMachine, editMachine, reorderMachines } from './machine-actions';
-import { stopRun } from './run-actions';
-import { startRun } from './start-run';
 
 function getMachineNames(app) {
   return getMachines(app.database).map((machine) => machine.name);

@@ -1,8 +1,8 @@
+import type { AppContext } from './app-context';
+import { updateStore } from './store';
 import { getOpenRuns } from '../db/run-queries';
 import { getSettings } from '../db/settings-queries';
 import { getAlertPlan } from '../domain/alert-plan';
-import type { AppContext } from './app-context';
-import { updateStore } from './store';
 
 /**
  * Makes the OS's notifications match the open runs. Never rejects: a failure is reported through

@@ -1,3 +1,6 @@
+import type { AppContext } from './app-context';
+import { commitWrite } from './commit';
+import type { RunResult } from './run-change';
 import { deleteRunRow, getRun, saveRun } from '../db/run-queries';
 import type { AlertAction, AlertPayload } from '../domain/alert';
 import {
@@ -8,9 +11,6 @@ import {
   toRescheduled,
   toUnloaded,
 } from '../domain/run';
-import type { AppContext } from './app-context';
-import { commitWrite } from './commit';
-import type { RunResult } from './run-change';
 
 type Transition = (run: Run, nowMs: number) => Run | null;
 

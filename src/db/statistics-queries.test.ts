@@ -1,3 +1,4 @@
+import { getStatistics } from './statistics-queries';
 import {
   advanceMinutes,
   createTestApp,
@@ -7,7 +8,6 @@ import {
 import { finishDueRuns } from '../actions/commit';
 import { deleteMachine } from '../actions/machine-actions';
 import { finishRunNow, stopRun, unloadRun } from '../actions/run-actions';
-import { getStatistics } from './statistics-queries';
 
 function getCurrentStatistics(app) {
   finishDueRuns(app);

@@ -1,5 +1,5 @@
-import { buildRun } from '../../test/domain-builders';
 import { getAlertProblem } from './alert-status';
+import { buildRun } from '../../test/domain-builders';
 
 function getProblem({
   status = 'granted',

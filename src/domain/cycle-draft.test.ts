@@ -1,4 +1,3 @@
-import { COTTON } from '../../test/test-app';
 import {
   createCycleDraft,
   toCycle,
@@ -6,6 +5,7 @@ import {
   validateCycleDraft,
   validateTimeLeftDraft,
 } from './cycle-draft';
+import { COTTON } from '../../test/test-app';
 
 function buildDraft(overrides) {
   return { ...toCycleDraft(COTTON), ...overrides };
