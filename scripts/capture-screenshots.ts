@@ -25,6 +25,7 @@ async function captureVariants(page: Page, fileName: string): Promise<void> {
     await page.waitForTimeout(ANIMATION_MS);
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, name, `${fileName}.png`),
+      animations: 'disabled',
       style: '#preview .panel { display: none }',
     });
   }

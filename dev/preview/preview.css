@@ -46,6 +46,11 @@
   white-space: nowrap;
 }
 
+/* react-native-web ignores `thumbColor` while a switch is on. */
+#root div:has(+ input[role='switch']) {
+  background-color: #ffffff !important;
+}
+
 /* Notification banners and the permission prompt */
 
 .overlay {

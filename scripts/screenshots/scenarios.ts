@@ -174,11 +174,15 @@ const playPremium: Scenario = async ({ page, press, selectControl, waitForText }
   await capture('products');
   await press('Restore purchases');
   await capture('nothing-to-restore');
-  for (const storeMode of ['declined', 'cancelled', 'pending', 'slow']) {
+  for (const storeMode of ['declined', 'cancelled', 'pending']) {
     await selectControl('store-mode', storeMode);
     await press('Buy');
     await capture(`buy-${storeMode}`);
   }
+  await openPremium('online', 'Yearly');
+  await selectControl('store-mode', 'slow');
+  await press('Buy');
+  await capture('buying');
   await waitForText('You have Premium');
   await capture('bought');
   await page.goto('/statistics');

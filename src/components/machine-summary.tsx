@@ -53,6 +53,6 @@ function StateText({ machine, openRun }: MachineSummaryProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1 },
+  summary: { flexDirection: 'row', gap: SPACING.md },
+  texts: { flex: 1, justifyContent: 'center' },
 });

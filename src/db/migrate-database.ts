@@ -11,5 +11,8 @@ export async function migrateDatabase(database: Database): Promise<void> {
   await migrate(database as ExpoSQLiteDatabase<typeof schema>, migrations);
   // With foreign keys on during a migration, rebuilding a table would delete its child rows.
   database.run(sql`pragma foreign_keys = on`);
-  database.insert(schema.settings).values({ id: 1 }).onConflictDoNothing().run();
+  // Only the first launch writes, so that a later one also succeeds with the storage full.
+  if (!database.select().from(schema.settings).get()) {
+    database.insert(schema.settings).values({ id: 1 }).run();
+  }
 }

@@ -7,7 +7,7 @@ import { useSetSnackbar } from '../ui/snackbar-provider';
 
 export const STORE_MESSAGES = {
   purchased: 'Premium is active. Thank you!',
-  pending: 'Your purchase is waiting for approval. Premium starts once it’s approved.',
+  pending: 'Purchase requested',
   declined: 'The payment was declined. Nothing has changed.',
   cancelled: 'Purchase cancelled. Nothing has changed.',
   restored: 'Premium restored',
@@ -18,7 +18,8 @@ export const STORE_MESSAGES = {
 type RequestType = 'purchase' | 'restore';
 
 interface StoreRequests {
-  pendingRequest: RequestType | null;
+  activeRequest: RequestType | null;
+  isAwaitingApproval: boolean;
   purchaseProduct(productId: string): void;
   restorePurchases(): void;
 }
@@ -28,25 +29,31 @@ export function useStoreRequests(): StoreRequests {
   const app = useApp();
   const guardErrors = useErrorGuard();
   const setSnackbar = useSetSnackbar();
-  const [pendingRequest, setPendingRequest] = useState<RequestType | null>(null);
+  const [activeRequest, setActiveRequest] = useState<RequestType | null>(null);
+
+  const [isAwaitingApproval, setIsAwaitingApproval] = useState(false);
 
   async function sendRequest(
     type: RequestType,
     request: () => Promise<keyof typeof STORE_MESSAGES>,
   ): Promise<void> {
-    if (pendingRequest !== null) {
+    if (activeRequest !== null) {
       return;
     }
-    setPendingRequest(type);
+    setActiveRequest(type);
     await guardErrors(async () => {
       const outcome = await request();
+      if (outcome === 'pending') {
+        setIsAwaitingApproval(true);
+      }
       setSnackbar({ text: STORE_MESSAGES[outcome], isError: outcome === 'storeUnavailable' });
     });
-    setPendingRequest(null);
+    setActiveRequest(null);
   }
 
   return {
-    pendingRequest,
+    activeRequest,
+    isAwaitingApproval,
     purchaseProduct: (productId) =>
       void sendRequest('purchase', () => purchasePremium(app, productId)),
     restorePurchases: () => void sendRequest('restore', () => restorePremium(app)),

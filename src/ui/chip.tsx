@@ -35,7 +35,7 @@ export function Chip(props: ChipProps): ReactNode {
         ]}
       >
         {dotColor !== undefined && <ColorDot color={isSelected ? colors.onAccent : dotColor} />}
-        <Text variant="secondaryStrong" color={isSelected ? 'onAccent' : 'text'} numberOfLines={1}>
+        <Text variant="secondaryStrong" color={isSelected ? 'onAccent' : 'text'}>
           {label}
         </Text>
       </View>
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   },
   chip: {
     minHeight: 40,
-    maxWidth: 240,
+
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

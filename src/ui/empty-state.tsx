@@ -25,7 +25,7 @@ export function EmptyState(props: EmptyStateProps): ReactNode {
           {description}
         </Text>
       </View>
-      {children}
+      {children && <View style={styles.action}>{children}</View>}
     </View>
   );
 }
@@ -38,5 +38,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xl,
     padding: SPACING.lg,
   },
+  action: { minWidth: 192 },
   texts: { gap: SPACING.sm, maxWidth: 320, alignSelf: 'center' },
 });

@@ -47,16 +47,23 @@ interface SwitchRowProps extends RowContentProps {
 export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View style={rowStyles.row}>
+    <Touchable
+      role="switch"
+      aria-label={content.label}
+      accessibilityHint={content.description}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      style={rowStyles.row}
+    >
       <RowContent {...content} />
-      <Switch
-        aria-label={content.label}
-        value={isOn}
-        onValueChange={onChange}
-        thumbColor={ON_SWATCH_COLOR}
-        trackColor={{ false: colors.textSecondary, true: colors.accent }}
-      />
-    </View>
+      <View aria-hidden style={styles.switch}>
+        <Switch
+          value={isOn}
+          thumbColor={ON_SWATCH_COLOR}
+          trackColor={{ false: colors.textSecondary, true: colors.accent }}
+        />
+      </View>
+    </Touchable>
   );
 }
 
@@ -78,6 +85,11 @@ function RowContent({ icon, label, description, value }: RowContentProps): React
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The whole row is the control.
+  switch: { pointerEvents: 'none' },
+});
 
 /** The layout that all rows share, including those with their own content. */
 export const rowStyles = StyleSheet.create({

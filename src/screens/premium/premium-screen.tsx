@@ -44,7 +44,7 @@ export function PremiumScreen(): ReactNode {
         <ListRow
           icon={InfinityIcon}
           label="Unlimited cycles"
-          description={`Save every programme of every machine, not only ${FREE_PRESET_LIMIT}.`}
+          description={`Save every cycle of every machine. The free plan holds ${FREE_PRESET_LIMIT}.`}
         />
         <ListRow
           icon={ChartColumn}

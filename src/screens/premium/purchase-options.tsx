@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
@@ -23,7 +24,8 @@ export function PurchaseOptions(): ReactNode {
   const app = useApp();
   const [products, setProducts] = useState<Product[] | 'loading' | 'storeUnavailable'>('loading');
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const { pendingRequest, purchaseProduct, restorePurchases } = useStoreRequests();
+  const { activeRequest, isAwaitingApproval, purchaseProduct, restorePurchases } =
+    useStoreRequests();
 
   useEffect(() => {
     if (products === 'loading') {
@@ -34,6 +36,16 @@ export function PurchaseOptions(): ReactNode {
   function renderProducts(): ReactNode {
     if (products === 'loading') {
       return <LoadingCard />;
+    }
+    if (isAwaitingApproval) {
+      return (
+        <Banner
+          tone="accent"
+          icon={Hourglass}
+          title="Your purchase is waiting for approval"
+          description="Premium starts as soon as it’s approved."
+        />
+      );
     }
     if (products === 'storeUnavailable') {
       return (
@@ -72,9 +84,9 @@ export function PurchaseOptions(): ReactNode {
           </ListCard>
         </View>
         <Button
-          label={pendingRequest === 'purchase' ? 'Waiting for the store…' : 'Buy'}
-          isBusy={pendingRequest === 'purchase'}
-          isDisabled={pendingRequest !== null}
+          label={activeRequest === 'purchase' ? 'Waiting for the store…' : 'Buy'}
+          isBusy={activeRequest === 'purchase'}
+          isDisabled={activeRequest !== null}
           onPress={() => purchaseProduct(selectedProduct.id)}
         />
       </>
@@ -87,8 +99,8 @@ export function PurchaseOptions(): ReactNode {
       <Button
         label="Restore purchases"
         variant="text"
-        isBusy={pendingRequest === 'restore'}
-        isDisabled={pendingRequest !== null}
+        isBusy={activeRequest === 'restore'}
+        isDisabled={activeRequest !== null}
         onPress={restorePurchases}
       />
     </>

@@ -1,6 +1,7 @@
 import { Stack, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { HeaderTitle } from './header-title';
 import { RunButtons } from './run-buttons';
 import { RunDial } from './run-dial';
 import { RunTimeline } from './run-timeline';
@@ -14,7 +15,12 @@ export function RunDetailScreen(): ReactNode {
   return (
     record && (
       <StackScreen>
-        <Stack.Screen options={{ title: record.run.machineNameSnapshot }} />
+        <Stack.Screen
+          options={{
+            title: record.run.machineNameSnapshot,
+            headerTitle: ({ children }) => <HeaderTitle title={children} />,
+          }}
+        />
         <RunDial {...record} />
         <RunTimeline run={record.run} />
         <RunButtons {...record} />

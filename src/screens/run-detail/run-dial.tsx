@@ -14,14 +14,7 @@ import { formatSpokenRun } from '../../domain/run-format';
 import { formatTimeAndDay } from '../../domain/time-format';
 import { useTime } from '../../hooks/use-time';
 import { Text } from '../../ui/text';
-import {
-  ON_SWATCH_COLOR,
-  RADIUS,
-  SPACING,
-  TEXT_STYLES,
-  applyOpacity,
-  useTheme,
-} from '../../ui/theme';
+import { ON_SWATCH_COLOR, RADIUS, SPACING, applyOpacity, useTheme } from '../../ui/theme';
 
 const MAX_DIAMETER = 292;
 const SCREEN_MARGIN = 28;
@@ -68,7 +61,7 @@ export function RunDial({ run, machine }: RunWithMachine): ReactNode {
               machineType={machine.machineType}
               color={applyOpacity(color, 0.42)}
               diameter={glassDiameter}
-              topPercent={75}
+              topPercent={77}
             />
           )}
         </View>
@@ -154,8 +147,8 @@ const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   glass: { borderRadius: RADIUS.round },
   face: { alignItems: 'center' },
-  aboveWater: { paddingBottom: SPACING.xl },
-  countdownWithHours: { fontSize: TEXT_STYLES.countdownLarge.fontSize * 0.8 },
+  aboveWater: { paddingBottom: SPACING.xxl },
+  countdownWithHours: { fontSize: 50, lineHeight: 58 },
   cycleName: { maxWidth: '60%' },
   badge: { padding: SPACING.md, marginBottom: SPACING.xs, borderRadius: RADIUS.round },
 });

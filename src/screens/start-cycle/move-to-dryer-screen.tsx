@@ -42,7 +42,7 @@ export function MoveToDryerScreen(): ReactNode {
   const dryer = dryers.find(({ id }) => id === selectedId) ?? defaultDryer;
   return (
     <Sheet
-      illustration={<MachineDoor machine={dryer} size={44} />}
+      illustration={<MachineDoor machine={dryer} size={48} />}
       title="Move to dryer"
       subtitle={`From ${washer.name} to ${dryer.name}`}
     >

@@ -14,7 +14,7 @@ export function StartCycleScreen(): ReactNode {
   return (
     machine && (
       <Sheet
-        illustration={<MachineDoor machine={machine} size={44} />}
+        illustration={<MachineDoor machine={machine} size={48} />}
         title="Start a cycle"
         subtitle={[machine.name, machine.location].filter(Boolean).join(' · ')}
       >

@@ -46,7 +46,7 @@ export function TimeLeftScreen(): ReactNode {
   const { run, machine } = record;
   return (
     <Sheet
-      illustration={<MachineDoor machine={machine} runStatus={run.status} size={44} />}
+      illustration={<MachineDoor machine={machine} runStatus={run.status} size={48} />}
       title="Set time left"
       subtitle={`${machine.name} · ${run.cycleNameSnapshot}`}
     >
