@@ -5,6 +5,7 @@ import { MINUTE_MS } from '../../src/domain/instant';
 import { SOUND_IDS } from '../../src/domain/sound';
 import type { FakeServices } from '../fakes/fake-services';
 import { SAMPLE_SETS, insertSampleData } from '../sample-data';
+import { LiveActivityList } from './live-activity-list';
 import { replacePreviewDatabase, storageState } from './preview-database';
 import { SelectControl } from './select-control';
 import { AlertBanner } from './system-overlay';
@@ -55,6 +56,7 @@ export function ControlPanel({ services }: { services: FakeServices }): ReactNod
         <h1>Preview controls</h1>
         <ClockControls services={services} />
         <NotificationControls services={services} />
+        <LiveActivityList services={services} />
         <StoreControls services={services} />
         <DataControls services={services} />
       </div>

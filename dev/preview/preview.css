@@ -137,6 +137,10 @@
   border: 0;
 }
 
+.controls a {
+  color: inherit;
+}
+
 .controls legend {
   padding: 0;
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Run, RunStatus } from '../domain/run';
 import { RUN_STATUS_LABELS, formatRunTimes, formatStartZone } from '../domain/run-format';
@@ -9,8 +9,10 @@ import { ColorDot } from '../ui/color-dot';
 import { rowStyles } from '../ui/list-row';
 import { Tag } from '../ui/tag';
 import { Text } from '../ui/text';
-import { SPACING, type Tone } from '../ui/theme';
+import type { Tone } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
+
+const NO_BREAK_SPACE = '\u00A0';
 
 const STATUS_TONES: Record<RunStatus, Tone> = {
   running: 'accent',
@@ -46,15 +48,9 @@ export function RunRow({ run, title, dotColor, timeSettings, onDelete }: RunRowP
       {dotColor !== undefined && <ColorDot color={dotColor} />}
       <View style={rowStyles.fill}>
         <Text variant="bodyStrong">{title}</Text>
-        {/* Two texts, so that the time range wraps as a whole. */}
-        <View style={styles.details}>
-          <Text variant="secondary" color="textSecondary">
-            {run.cycleNameSnapshot} ·
-          </Text>
-          <Text variant="secondary" color="textSecondary">
-            {times}
-          </Text>
-        </View>
+        <Text variant="secondary" color="textSecondary">
+          {run.cycleNameSnapshot} · {times.replaceAll(' ', NO_BREAK_SPACE)}
+        </Text>
         {startZone !== null && (
           <Text variant="secondary" color="textSecondary">
             {startZone}
@@ -65,7 +61,3 @@ export function RunRow({ run, title, dotColor, timeSettings, onDelete }: RunRowP
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
-});
