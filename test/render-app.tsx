@@ -1,6 +1,6 @@
 import { fireEvent, userEvent } from '@testing-library/react-native';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AppState } from 'react-native';
 
 import { flushPromises } from './test-app';
 import { MINUTE_MS, SECOND_MS } from '../src/domain/instant';
@@ -18,7 +18,6 @@ let appStateListeners = new Set();
  */
 export async function renderApp(app, initialUrl = '/') {
   appStateListeners = new Set();
-  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
   jest.mocked(AppState.addEventListener).mockImplementation((event, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
@@ -87,11 +86,6 @@ export async function fillFields(textsByLabel) {
 /** Makes every later write fail, as full storage does. */
 export function failWrites(app) {
   app.sqlite.run('pragma query_only = on');
-}
-
-/** Returns the texts announced to the screen reader since the launch. */
-export function getAnnouncements() {
-  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.map(([text]) => text);
 }
 
 export async function performAccessibilityAction(name, actionName) {

@@ -17,6 +17,7 @@ import type { Services } from '../../src/services/services';
 
 /** What the app asked of the fakes that have no other state. */
 interface RecordedCalls {
+  announcements: string[];
   errors: unknown[];
   hapticCount: number;
   playedSoundIds: SoundId[];
@@ -43,6 +44,7 @@ export function createFakeServices(options: FakeServicesOptions): FakeServices {
   const { storage, timeSettings, openDatabase } = options;
   const clock = createFakeClock(storage, timeSettings);
   const recordedCalls: RecordedCalls = {
+    announcements: [],
     errors: [],
     hapticCount: 0,
     playedSoundIds: [],
@@ -56,7 +58,6 @@ export function createFakeServices(options: FakeServicesOptions): FakeServices {
     openDatabase,
     createId: () => crypto.randomUUID(),
     logError: (error) => recordedCalls.errors.push(error),
-    isScreenReaderEnabled: async () => false,
     clock,
     notifications: createFakeNotificationService(storage, clock, () => {
       recordedCalls.systemSettingsOpenCount += 1;
@@ -78,6 +79,10 @@ export function createFakeServices(options: FakeServicesOptions): FakeServices {
       async shareCsvFile(fileName, content) {
         recordedCalls.sharedFiles.push({ fileName, content });
       },
+    },
+    screenReader: {
+      isEnabled: async () => false,
+      announceText: (text) => recordedCalls.announcements.push(text),
     },
     appearance: { applyTheme() {}, hideSplashScreen() {} },
   };

@@ -46,6 +46,11 @@
   white-space: nowrap;
 }
 
+/* A focused field already has the app's own border. */
+#root input {
+  outline: none;
+}
+
 /* react-native-web ignores `thumbColor` while a switch is on. */
 #root div:has(+ input[role='switch']) {
   background-color: #ffffff !important;

@@ -8,6 +8,8 @@ import type { Product, PurchaseOutcome } from '../services/purchase-service';
 
 const STORE_TIMEOUT = { milliseconds: 10 * SECOND_MS };
 
+type RestoreOutcome = 'restored' | 'nothingToRestore' | 'storeUnavailable';
+
 export function loadProducts(app: AppContext): Promise<Product[] | 'storeUnavailable'> {
   return callStore(app, pTimeout(app.purchases.getProducts(), STORE_TIMEOUT));
 }
@@ -38,10 +40,16 @@ export async function purchasePremium(
   return outcome;
 }
 
-export async function restorePremium(
-  app: AppContext,
-): Promise<'restored' | 'nothingToRestore' | 'storeUnavailable'> {
-  const answer = await callStore(app, pTimeout(app.purchases.restore(), STORE_TIMEOUT));
+/** An answer that comes after the timeout, such as after a sign-in, is still saved. */
+export function restorePremium(app: AppContext): Promise<RestoreOutcome> {
+  return pTimeout(restoreAndSave(app), {
+    ...STORE_TIMEOUT,
+    fallback: (): RestoreOutcome => 'storeUnavailable',
+  });
+}
+
+async function restoreAndSave(app: AppContext): Promise<RestoreOutcome> {
+  const answer = await callStore(app, app.purchases.restore());
   if (answer === 'storeUnavailable') {
     return answer;
   }

@@ -3,7 +3,7 @@ import { finishDueRuns } from './commit';
 import { refreshPremium } from './premium-actions';
 import { reconcileSystem } from './reconcile';
 
-/** Catches up with what happened while the app was closed. Runs at launch and on foreground. */
+/** Finishes due runs, reconciles the OS and checks Premium. Runs at launch and on foreground. */
 export function resumeApp(app: AppContext): void {
   try {
     finishDueRuns(app);

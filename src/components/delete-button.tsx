@@ -8,7 +8,7 @@ import { ConfirmDialog } from '../ui/confirm-dialog';
 interface DeleteButtonProps {
   label: string;
   recordName: string;
-  /** Says what goes and what stays. */
+  /** Says which related records are deleted and which are kept. */
   consequence: string;
   isDisabled?: boolean;
   onDelete(): void;

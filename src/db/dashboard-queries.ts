@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import { type Database, cacheStatement } from './database';
 import { IS_ACTIVE_MACHINE, getMachine } from './machine-queries';
-import { getOpenRun } from './run-queries';
+import { getOpenRun, getRunWithMachine } from './run-queries';
 import { IS_OPEN_RUN, cyclePresets, machines, runs } from './schema';
 import type { CyclePreset } from '../domain/cycle';
 import type { Machine } from '../domain/machine';
@@ -50,4 +50,23 @@ export function getFreeDryers(database: Database): Machine[] {
 /** Returns the machine unless it is deleted or running. */
 export function getStartableMachine(database: Database, id: string): Machine | undefined {
   return getOpenRun(database, id)?.status === 'running' ? undefined : getMachine(database, id);
+}
+
+export interface MoveOptions {
+  washer: Machine;
+  dryers: Machine[];
+  /** The first dryer in the washer's location, else the first of all. */
+  defaultDryer: Machine;
+}
+
+/** Returns undefined unless `runId` is a finished wash and a dryer is free. */
+export function getMoveOptions(database: Database, runId: string): MoveOptions | undefined {
+  const wash = getRunWithMachine(database, runId);
+  if (wash?.run.status !== 'finished' || wash.machine.machineType !== 'washer') {
+    return undefined;
+  }
+  const dryers = getFreeDryers(database);
+  const defaultDryer =
+    dryers.find(({ location }) => location === wash.machine.location) ?? dryers[0];
+  return defaultDryer && { washer: wash.machine, dryers, defaultDryer };
 }

@@ -3,7 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { type Database, cacheStatement } from './database';
 import { IS_OPEN_RUN, machines, runs } from './schema';
 import type { Machine } from '../domain/machine';
-import type { Run } from '../domain/run';
+import { type Run, isOpen } from '../domain/run';
 
 export interface RunWithMachine {
   run: Run;
@@ -22,6 +22,11 @@ const selectRun = cacheStatement((database) =>
 
 export function getRunWithMachine(database: Database, id: string): RunWithMachine | undefined {
   return selectRun(database).get({ id });
+}
+
+export function getOpenRunWithMachine(database: Database, id: string): RunWithMachine | undefined {
+  const record = getRunWithMachine(database, id);
+  return record && isOpen(record.run) ? record : undefined;
 }
 
 export function getRun(database: Database, id: string): Run | undefined {

@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { AccessibilityInfo } from 'react-native';
 
 import { createAppearanceService } from './appearance';
 import { clock } from './clock';
@@ -10,6 +9,7 @@ import { createLiveActivityService } from './live-activities';
 import { logError } from './log-error';
 import { createNotificationService } from './notifications';
 import { purchases } from './purchases';
+import { screenReader } from './screen-reader';
 import { sharing } from './sharing';
 import { createSoundService } from './sounds';
 import type { Services } from '../services/services';
@@ -21,7 +21,6 @@ export function createDeviceServices(): Services {
     openDatabase,
     createId: randomUUID,
     logError,
-    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     clock,
     notifications: createNotificationService(),
     liveActivities: createLiveActivityService(),
@@ -30,5 +29,6 @@ export function createDeviceServices(): Services {
     sounds: createSoundService(),
     sharing,
     appearance: createAppearanceService(),
+    screenReader,
   };
 }

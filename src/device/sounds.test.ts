@@ -26,7 +26,7 @@ test('playSound plays a bundled sound once', async () => {
   expect(getPlayers()[0].play).toHaveBeenCalledTimes(1);
 });
 
-test('playSound ignores the silent switch and does not interrupt other audio', async () => {
+test('playSound sets the audio mode of a short preview', async () => {
   await createSoundService().playSound('harp');
 
   expect(setAudioModeAsync).toHaveBeenCalledWith({

@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from './instant';
 import { type Run, getEarlyAlertMs } from './run';
 import type { SoundId } from './sound';
 
-const REMINDER_DELAYS_MIN = [15, 60];
+export const REMINDER_DELAYS_MIN = [15, 60];
 
 export type AlertType = 'early' | 'finish' | 'reminder';
 export type AlertAction = 'extend' | 'unload';
@@ -52,10 +52,10 @@ export interface AlertResponse extends AlertPayload {
 
 /** Returns every alert that an open run accounts for, including those whose time has passed. */
 export function getRunAlerts(run: Run, unloadRemindersEnabled: boolean): Alert[] {
-  const subject = `${run.machineNameSnapshot}: ${run.cycleNameSnapshot}`;
+  const subject = formatSubject(run);
   const endMs = Date.parse(run.plannedEndUtc);
   const earlyAlertMs = getEarlyAlertMs(run);
-  const alerts = [createAlert(run, 'finish', endMs, `${subject} finished`, 'Time to unload.')];
+  const alerts = [createAlert(run, 'finish', endMs, formatFinishTitle(run), 'Time to unload.')];
 
   if (run.status === 'running' && earlyAlertMs !== null) {
     const title = `${subject} ends in ${run.earlyAlertMin} min`;
@@ -69,6 +69,14 @@ export function getRunAlerts(run: Run, unloadRemindersEnabled: boolean): Alert[]
     }
   }
   return alerts;
+}
+
+export function formatFinishTitle(run: Run): string {
+  return `${formatSubject(run)} finished`;
+}
+
+function formatSubject(run: Run): string {
+  return `${run.machineNameSnapshot}: ${run.cycleNameSnapshot}`;
 }
 
 function createAlert(

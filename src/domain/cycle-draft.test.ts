@@ -52,7 +52,7 @@ describe('duration', () => {
     );
   });
 
-  test('a time left of 0 is rejected in its own words', () => {
+  test('a time left of 0 is rejected with the time-left message', () => {
     expect(validateTimeLeftDraft({ hours: '', minutes: '' })).toEqual({
       minutes: 'Time left must be at least 1 minute',
     });

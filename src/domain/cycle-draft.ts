@@ -64,12 +64,14 @@ export function toCycle(draft: CycleDraft): Cycle {
 
 export function validateCycleDraft(draft: CycleDraft): DraftErrors<CycleDraft> {
   const { hours, minutes } = validateDuration(draft, 'A cycle must be at least 1 minute');
-  const durationSec = hours || minutes ? Infinity : toDurationSec(draft);
+  const hasDuration = hours === undefined && minutes === undefined;
   return {
     name: validateName(draft.name),
     hours,
     minutes,
-    earlyAlertMin: validateEarlyAlert(draft.earlyAlertMin, durationSec),
+    earlyAlertMin: hasDuration
+      ? validateEarlyAlert(draft.earlyAlertMin, toDurationSec(draft))
+      : validateEarlyAlertRange(draft.earlyAlertMin),
   };
 }
 
@@ -78,26 +80,25 @@ export function validateTimeLeftDraft(draft: DurationDraft): DraftErrors<Duratio
 }
 
 export function validateEarlyAlertDraft(draft: EarlyAlertDraft): DraftErrors<EarlyAlertDraft> {
-  return { earlyAlertMin: validateEarlyAlert(draft.earlyAlertMin) };
+  return { earlyAlertMin: validateEarlyAlertRange(draft.earlyAlertMin) };
 }
 
-/** Without `durationSec`, only the range of the number is checked. */
-export function validateEarlyAlert(text: string, durationSec = Infinity): string | undefined {
-  const earlyAlertMin = parseWholeNumber(text);
-  if (!isValidEarlyAlert(earlyAlertMin, Infinity)) {
-    return `Early alert must be a whole number from 0 to ${MAX_EARLY_ALERT_MIN}`;
+export function validateEarlyAlert(text: string, durationSec: number): string | undefined {
+  if (isValidEarlyAlert(parseWholeNumber(text), durationSec)) {
+    return undefined;
   }
-  if (!isValidEarlyAlert(earlyAlertMin, durationSec)) {
-    return 'Early alert must be shorter than the cycle';
-  }
-  return undefined;
+  return validateEarlyAlertRange(text) ?? 'Early alert must be shorter than the cycle';
+}
+
+function validateEarlyAlertRange(text: string): string | undefined {
+  return validateRange('Early alert', parseWholeNumber(text), MAX_EARLY_ALERT_MIN);
 }
 
 function validateDuration(
   draft: DurationDraft,
   tooShortMessage: string,
 ): DraftErrors<DurationDraft> {
-  const hours = validateHours(parseWholeNumber(draft.hours));
+  const hours = validateRange('Hours', parseWholeNumber(draft.hours), MAX_HOURS);
   const minutes = validateMinutes(parseWholeNumber(draft.minutes));
   if (hours || minutes) {
     return { hours, minutes };
@@ -105,18 +106,16 @@ function validateDuration(
   return isValidDuration(toDurationSec(draft)) ? {} : { minutes: tooShortMessage };
 }
 
-function validateHours(hours: number): string | undefined {
-  return hours <= MAX_HOURS ? undefined : `Hours must be a whole number from 0 to ${MAX_HOURS}`;
-}
-
 function validateMinutes(minutes: number): string | undefined {
-  if (minutes <= MAX_MINUTES) {
-    return undefined;
-  }
   // Many machines display the time in minutes alone.
-  if (isValidDuration(minutes * 60)) {
+  if (minutes > MAX_MINUTES && isValidDuration(minutes * 60)) {
     const equivalent = formatDuration(minutes * 60);
     return `Minutes must be from 0 to ${MAX_MINUTES}. For ${minutes} minutes, enter ${equivalent}`;
   }
-  return `Minutes must be a whole number from 0 to ${MAX_MINUTES}`;
+  return validateRange('Minutes', minutes, MAX_MINUTES);
+}
+
+function validateRange(label: string, value: number, maxValue: number): string | undefined {
+  const isInvalid = Number.isNaN(value) || value > maxValue;
+  return isInvalid ? `${label} must be a whole number from 0 to ${maxValue}` : undefined;
 }

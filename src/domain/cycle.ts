@@ -1,6 +1,6 @@
 import type { SoundId } from './sound';
 
-export const MIN_DURATION_SEC = 60;
+const MIN_DURATION_SEC = 60;
 export const MAX_DURATION_SEC = 35_940;
 export const MAX_EARLY_ALERT_MIN = 60;
 

@@ -1,4 +1,4 @@
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 /** Only whitespace, zero-width characters and direction marks, which pasted text often carries. */
 const BLANK_TEXT = /^[\s\u200B-\u200F\u202A-\u202E\u2060-\u2069]*$/;

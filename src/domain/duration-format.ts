@@ -56,6 +56,10 @@ export function formatTimeAgo(
   return `${formatCount(Math.floor(elapsedMin / DAY_MIN), 'day')} ago`;
 }
 
+export function formatEarlyAlert(earlyAlertMin: number): string {
+  return `alert ${earlyAlertMin} min before`;
+}
+
 function padNumber(value: number): string {
   return String(value).padStart(2, '0');
 }

@@ -69,3 +69,11 @@ export function formatDashboardSummary(openRuns: Run[], time: LocalTime): string
     ? `${finishedCount} to unload · next ends ${nextEnd}`
     : `Next ends ${nextEnd}`;
 }
+
+export function formatUnloadedMessage(run: Run): string {
+  return `${run.machineNameSnapshot} unloaded`;
+}
+
+export function formatNewEndMessage(run: Run, time: LocalTime): string {
+  return `${run.machineNameSnapshot} now ends ${formatTimeAndDay(getEndMs(run), time)}`;
+}

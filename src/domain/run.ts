@@ -99,6 +99,11 @@ export function toFinished(run: Run): Run {
   return { ...run, status: 'finished', finishedAtUtc: run.plannedEndUtc };
 }
 
+/** Closes a finished run whose unload time is unknown, which the unload average then ignores. */
+export function toUnloadedAtUnknownTime(run: Run): Run {
+  return { ...run, status: 'unloaded', unloadedAtUtc: null };
+}
+
 // The transitions below return the next value of the run, or null if its status forbids them.
 
 /** Moving the end changes the alert ids, which cancels the pending early and finish alerts. */
@@ -121,11 +126,6 @@ export function toUnloaded(run: Run, nowMs: number): Run | null {
     return null;
   }
   return { ...run, status: 'unloaded', unloadedAtUtc: toUtcString(nowMs) };
-}
-
-/** Closes a finished run whose unload time is unknown, which the unload average then ignores. */
-export function toUnloadedAtUnknownTime(run: Run): Run {
-  return { ...run, status: 'unloaded', unloadedAtUtc: null };
 }
 
 export function toExtended(run: Run, nowMs: number): Run | null {

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { getDayStartMs } from './time-zone';
+import { getDayStartMs, getWallClock } from './time-zone';
 
 test.each([
   ['is 14 hours ahead of UTC', 'Pacific/Kiritimati', '2027-01-11', '2027-01-10T10:00:00.000Z'],
@@ -16,4 +16,11 @@ test.each([
   ],
 ])('getDayStartMs returns the first instant in a zone that %s', (_, timeZone, day, expected) => {
   expect(new Date(getDayStartMs(dayjs.utc(day), timeZone)).toJSON()).toBe(expected);
+});
+
+test('getWallClock uses the default zone of the engine for an unknown id', () => {
+  const instantMs = Date.parse('2027-01-11T12:05:00Z');
+  const defaultZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+  expect(getWallClock(instantMs, 'Mars/Olympus')).toEqual(getWallClock(instantMs, defaultZone));
 });

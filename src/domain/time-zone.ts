@@ -18,36 +18,45 @@ export interface LocalTime extends TimeSettings {
   nowMs: number;
 }
 
-const formattersByZone = new Map<string, Intl.DateTimeFormat>();
+const WALL_CLOCK_FIELDS: Intl.DateTimeFormatOptions = {
+  hourCycle: 'h23',
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+  second: 'numeric',
+};
 
-function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    formattersByZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hourCycle: 'h23',
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-      second: 'numeric',
-    });
-  formattersByZone.set(timeZone, formatter);
-  return formatter;
+interface ZoneFormatter {
+  formatter: Intl.DateTimeFormat;
+  isKnownZone: boolean;
+}
+
+const formattersByZone = new Map<string, ZoneFormatter>();
+
+function getZoneFormatter(timeZone: string): ZoneFormatter {
+  const zoneFormatter = formattersByZone.get(timeZone) ?? createZoneFormatter(timeZone);
+  formattersByZone.set(timeZone, zoneFormatter);
+  return zoneFormatter;
+}
+
+function createZoneFormatter(timeZone: string): ZoneFormatter {
+  try {
+    const formatter = new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_FIELDS, timeZone });
+    return { formatter, isKnownZone: true };
+  } catch (error) {
+    if (!(error instanceof RangeError)) {
+      throw error;
+    }
+    // Hermes can reject the id of the phone's own zone, which is the formatter's default.
+    return { formatter: new Intl.DateTimeFormat('en-US', WALL_CLOCK_FIELDS), isKnownZone: false };
+  }
 }
 
 /** A stored zone can be unknown to the phone, for example after a restore on an older OS. */
 export function isKnownTimeZone(timeZone: string): boolean {
-  try {
-    getFormatter(timeZone);
-    return true;
-  } catch (error) {
-    if (error instanceof RangeError) {
-      return false;
-    }
-    throw error;
-  }
+  return getZoneFormatter(timeZone).isKnownZone;
 }
 
 /**
@@ -56,7 +65,7 @@ export function isKnownTimeZone(timeZone: string): boolean {
  * iOS mislabels the output of `formatToParts`, which the dayjs timezone plugin relies on.
  */
 export function getWallClock(instantMs: number, timeZone: string): Dayjs {
-  const text = getFormatter(timeZone).format(instantMs);
+  const text = getZoneFormatter(timeZone).formatter.format(instantMs);
   const fields = text.match(/\d+/g)?.map(Number) ?? [];
   if (fields.length !== 6) {
     throw new Error(`Expected 6 numeric fields for timeZone=${timeZone}, got "${text}"`);

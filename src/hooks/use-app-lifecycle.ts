@@ -6,7 +6,7 @@ import { refreshTime } from '../actions/app-context';
 import { resumeApp } from '../actions/resume-app';
 import { SECOND_MS } from '../domain/instant';
 
-/** Catches up at launch and on foreground, and runs the app's only ticker while it is visible. */
+/** Calls `resumeApp` at launch and on foreground, and runs the ticker while the app is visible. */
 export function useAppLifecycle(): void {
   const app = useApp();
 

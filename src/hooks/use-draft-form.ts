@@ -6,8 +6,8 @@ import {
   type UseFormReturn,
   useForm,
 } from 'react-hook-form';
-import { AccessibilityInfo } from 'react-native';
 
+import { useApp } from './use-app';
 import { useErrorGuard } from './use-error-guard';
 import type { DraftErrors } from '../domain/draft';
 
@@ -24,6 +24,7 @@ export function useDraftForm<Draft extends FieldValues>(
   initialDraft: DefaultValues<Draft>,
   validateDraft: (draft: Draft) => DraftErrors<Draft>,
 ): DraftForm<Draft> {
+  const { screenReader } = useApp();
   const guardErrors = useErrorGuard();
   const form = useForm<Draft>({
     defaultValues: initialDraft,
@@ -38,17 +39,17 @@ export function useDraftForm<Draft extends FieldValues>(
     },
   });
 
+  function announceErrors(errors: FieldErrors): void {
+    const messages = Object.values(errors).map((error) => error?.message);
+    screenReader.announceText(messages.join('. '));
+  }
+
   return {
     form,
     submitDraft: (saveDraft) => void guardErrors(form.handleSubmit(saveDraft, announceErrors)),
     showError(field, message) {
       form.setError(field, { message }, { shouldFocus: true });
-      AccessibilityInfo.announceForAccessibility(message);
+      screenReader.announceText(message);
     },
   };
-}
-
-function announceErrors(errors: FieldErrors): void {
-  const messages = Object.values(errors).map((error) => error?.message);
-  AccessibilityInfo.announceForAccessibility(messages.join('. '));
 }

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { useApp } from './use-app';
 import { useDatabaseQuery } from './use-database-query';
@@ -7,7 +6,11 @@ import { useErrorGuard } from './use-error-guard';
 import { useTime } from './use-time';
 import { finishDueRuns } from '../actions/commit';
 import { getOpenRuns } from '../db/run-queries';
+import { formatFinishTitle } from '../domain/alert';
+import { SECOND_MS } from '../domain/instant';
 import { isDue } from '../domain/run';
+
+const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 
 /** Finishes and announces a run on the tick that reaches its end. Other ticks run no SQL. */
 export function useDueRuns(): void {
@@ -17,14 +20,22 @@ export function useDueRuns(): void {
   const announcement = useTime(({ nowMs }) =>
     openRuns
       .filter((run) => isDue(run, nowMs))
-      .map((run) => `${run.machineNameSnapshot}: ${run.cycleNameSnapshot} finished`)
+      .map(formatFinishTitle)
       .join('. '),
   );
 
   useEffect(() => {
-    if (announcement !== '') {
-      AccessibilityInfo.announceForAccessibility(announcement);
+    if (announcement === '') {
+      return;
+    }
+    function finishRuns(): void {
       void guardErrors(() => finishDueRuns(app));
     }
+
+    app.screenReader.announceText(announcement);
+    finishRuns();
+    // A successful write empties `announcement`, so the timer fires only after a failure.
+    const timer = setInterval(finishRuns, RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
   }, [announcement, app, guardErrors]);
 }

@@ -9,8 +9,9 @@ export function openDashboard(): void {
 }
 
 /**
- * Returns the record that a route names. An unknown `id` opens the dashboard. If the record goes
- * while the screen is open, `leaveScreen` runs and the last value stays for the exit animation.
+ * Returns the record that a route names. An unknown `id` opens the dashboard. If the query stops
+ * finding it while the screen is open, `leaveScreen` runs and the last value is returned for
+ * the exit animation.
  */
 export function useRouteRecord<Row>(
   query: (database: Database, id: string) => Row | undefined,

@@ -1,10 +1,10 @@
-import { formatNewEndMessage, formatUnloadedMessage } from './run-messages';
 import { useApp } from './use-app';
 import { useErrorGuard } from './use-error-guard';
 import { deleteRun, extendRun, finishRunNow, stopRun, unloadRun } from '../actions/run-actions';
 import { type RunChange, type RunResult, undoRunChanges } from '../actions/run-change';
 import { type StartRequest, startRun } from '../actions/start-run';
 import type { Run } from '../domain/run';
+import { formatNewEndMessage, formatUnloadedMessage } from '../domain/run-format';
 import { useSetSnackbar } from '../ui/snackbar-provider';
 
 export interface RunActions {

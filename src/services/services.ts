@@ -1,10 +1,10 @@
-import type { Database } from '../db/database';
-import type { ThemePreference } from '../domain/settings';
-import type { SoundId } from '../domain/sound';
 import type { Clock } from './clock';
 import type { LiveActivityService } from './live-activity-service';
 import type { NotificationService } from './notification-service';
 import type { PurchaseService } from './purchase-service';
+import type { Database } from '../db/database';
+import type { ThemePreference } from '../domain/settings';
+import type { SoundId } from '../domain/sound';
 
 export interface HapticsService {
   playLightImpact(): void;
@@ -27,6 +27,12 @@ export interface AppearanceService {
   hideSplashScreen(): void;
 }
 
+export interface ScreenReaderService {
+  isEnabled(): Promise<boolean>;
+  /** Speaks `text` after what the screen reader is speaking now. */
+  announceText(text: string): void;
+}
+
 /** Everything outside the JavaScript of the app. An entry point supplies the implementations. */
 export interface Services {
   appVersion: string;
@@ -36,7 +42,6 @@ export interface Services {
   createId(): string;
   /** Records an error that the app has handled, in the local log only. */
   logError(error: unknown): void;
-  isScreenReaderEnabled(): Promise<boolean>;
   clock: Clock;
   notifications: NotificationService;
   liveActivities: LiveActivityService;
@@ -45,4 +50,5 @@ export interface Services {
   sounds: SoundService;
   sharing: SharingService;
   appearance: AppearanceService;
+  screenReader: ScreenReaderService;
 }

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconGlyph } from './icon';
+import { useScreenReader } from './screen-reader';
 import { Text } from './text';
 import { RADIUS, SPACING, TONES, TOUCH_TARGET_SIZE, type Tone, useTheme } from './theme';
 import { Touchable } from './touchable';
@@ -14,9 +15,18 @@ interface BannerProps {
   action?: { label: string; onPress(): void };
 }
 
+/** A warning is announced when it appears. */
 export function Banner({ tone, icon, title, description, action }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  const screenReader = useScreenReader();
+
+  useEffect(() => {
+    if (tone === 'warning') {
+      screenReader.announceText(title);
+    }
+  }, [screenReader, tone, title]);
+
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon glyph={icon} color={foreground} />

@@ -20,7 +20,7 @@ interface ConfirmDialogProps {
 export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   const { isVisible, title, message, confirmLabel, cancelLabel, onConfirm, onCancel } = props;
   const { colors } = useTheme();
-  // No exit animation: confirming navigates, which iOS cannot do under a closing modal.
+  // The modal has no animation, which would overlap the navigation that follows a confirmation.
   return (
     <Modal
       visible={isVisible}

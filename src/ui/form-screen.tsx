@@ -7,7 +7,7 @@ import { screenStyles } from './screen';
 import { Snackbar } from './snackbar';
 import { SPACING, useTheme } from './theme';
 
-/** The room kept under the focused field for its error message. */
+/** The offset kept under the focused field for its error message. */
 const ERROR_CLEARANCE = 56;
 
 interface FormScreenProps {

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from './banner';
@@ -11,6 +12,12 @@ import { useSnackbarMessage } from './snackbar-provider';
 import { Text } from './text';
 import { SPACING, useTheme } from './theme';
 
+// An iOS sheet needs a plain scroll view as its root, and insets it for the keyboard by itself.
+const SheetScrollView = Platform.OS === 'android' ? KeyboardAwareScrollView : ScrollView;
+
+/** Keeps the error message of the focused field, or the button under it, above the keyboard. */
+const KEYBOARD_OFFSET = 136;
+
 interface SheetProps {
   illustration: ReactNode;
   title: string;
@@ -18,14 +25,15 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** The content of a `formSheet` route. The native sheet needs the scroll view as its root. */
+/** The content of a `formSheet` route. */
 export function Sheet({ illustration, title, subtitle, children }: SheetProps): ReactNode {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const message = useSnackbarMessage();
   return (
-    <ScrollView
+    <SheetScrollView
       nestedScrollEnabled
+      bottomOffset={KEYBOARD_OFFSET}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       style={{ backgroundColor: colors.background }}
@@ -46,7 +54,7 @@ export function Sheet({ illustration, title, subtitle, children }: SheetProps): 
       {/* The bottom of a half-open sheet is off screen, so errors appear at the top. */}
       {message?.isError && <Banner tone="danger" icon={CircleAlert} title={message.text} />}
       {children}
-    </ScrollView>
+    </SheetScrollView>
   );
 }
 

@@ -1,5 +1,6 @@
 import { type ReactNode, createContext, use, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useScreenReader } from './screen-reader';
 
 const MESSAGE_TIMEOUT_MS = 4000;
 const ACTION_TIMEOUT_MS = 8000;
@@ -17,30 +18,25 @@ type SetSnackbar = (message: SnackbarMessage | null) => void;
 const MessageContext = createContext<SnackbarMessage | null>(null);
 const SetSnackbarContext = createContext<SetSnackbar | null>(null);
 
-interface SnackbarProviderProps {
-  isScreenReaderEnabled(): Promise<boolean>;
-  children: ReactNode;
-}
-
-export function SnackbarProvider(props: SnackbarProviderProps): ReactNode {
-  const { isScreenReaderEnabled, children } = props;
+export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
+  const screenReader = useScreenReader();
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
 
   useEffect(() => {
     if (!message) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(message.text);
+    screenReader.announceText(message.text);
     const timeoutMs = message.action || message.isError ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
     const timer = setTimeout(async () => {
       // A screen reader user needs an unknown time to reach the action.
-      const isPersistent = message.action !== undefined && (await isScreenReaderEnabled());
+      const isPersistent = message.action !== undefined && (await screenReader.isEnabled());
       if (!isPersistent) {
         setMessage((currentMessage) => (currentMessage === message ? null : currentMessage));
       }
     }, timeoutMs);
     return () => clearTimeout(timer);
-  }, [message, isScreenReaderEnabled]);
+  }, [message, screenReader]);
 
   return (
     <SetSnackbarContext value={setMessage}>

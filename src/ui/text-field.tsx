@@ -80,8 +80,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderWidth: 1.5,
     borderRadius: RADIUS.field,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     fontFamily: TEXT_STYLES.body.fontFamily,
     fontSize: TEXT_STYLES.body.fontSize,
   },

@@ -23,7 +23,7 @@ function getBackgroundColors(element) {
 }
 
 test.each([
-  ['/', 'Laundry'],
+  ['/', '1 to unload'],
   ['/history', 'Today'],
   ['/settings', 'Appearance'],
   ['/machines/new', 'Colour'],

@@ -84,7 +84,7 @@ test('the banner opens the system settings', async () => {
   expect(app.recordedCalls.systemSettingsOpenCount).toBe(1);
 });
 
-test('the banner goes when the user returns with permission granted', async () => {
+test('the banner is hidden when the user returns with permission granted', async () => {
   const app = await renderRunningWasher({ status: 'denied' });
   await setAppState('background');
 

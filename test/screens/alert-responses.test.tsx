@@ -93,3 +93,13 @@ test('"Add 5 min" more than 30 minutes after the finish says why it did nothing'
 
   expect(screen.getByRole('alert')).toHaveTextContent(/ended too long ago/);
 });
+
+test('a tap replaces an open modal', async () => {
+  const { app, respond } = await arrangeFinishAlert();
+  await renderApp(app, '/premium');
+  await settle(() => respond('open'));
+
+  await settle(router.back);
+
+  expect(screen).toHavePathname('/');
+});

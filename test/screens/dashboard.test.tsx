@@ -154,3 +154,37 @@ test('a start appears in a History tab that was opened before it', async () => {
     screen.getByRole('button', { name: 'Washer, Cotton, 13:05–14:35, Running' }),
   ).toBeVisible();
 });
+
+test('a double tap on "Mark unloaded" does not start the next cycle', async () => {
+  const app = await renderIdleWasher();
+  await press(/^Start Cotton/);
+  await skipMinutes(app, 90);
+
+  await press('Mark unloaded');
+  await press(/^Start Cotton/);
+
+  expect(screen.getByText('Idle')).toBeVisible();
+});
+
+test('the start button is enabled a second after "Mark unloaded"', async () => {
+  const app = await renderIdleWasher();
+  await press(/^Start Cotton/);
+  await skipMinutes(app, 90);
+  await press('Mark unloaded');
+
+  await waitSeconds(app, 1);
+
+  expect(screen.getByRole('button', { name: /^Start Cotton/ })).toBeEnabled();
+});
+
+test('a finish that could not be written is retried', async () => {
+  const app = await renderIdleWasher();
+  await press(/^Start Cotton/);
+  failWrites(app);
+  await skipMinutes(app, 90);
+
+  app.sqlite.run('pragma query_only = off');
+  await waitSeconds(app, 30);
+
+  expect(screen.getByText('1 to unload')).toBeVisible();
+});

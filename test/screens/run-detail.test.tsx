@@ -26,7 +26,7 @@ test('"Add 5 min" moves the end', async () => {
   expect(screen.getByLabelText('Ends, 14:40')).toBeVisible();
 });
 
-test('"Add 5 min" goes 30 minutes after the finish', async () => {
+test('"Add 5 min" is hidden from 30 minutes after the finish', async () => {
   const app = await renderRunDetail(90 + 30);
   expect(screen.getByText('Add 5 min')).toBeVisible();
 
@@ -92,6 +92,12 @@ test('"Mark unloaded" records the time', async () => {
   await press('Mark unloaded');
 
   expect(screen.getByLabelText('Unloaded, 14:45')).toBeVisible();
+});
+
+test('an early alert time in the past is shown as "Passed"', async () => {
+  await renderRunDetail(86);
+
+  expect(screen.getByLabelText('Early alert, Passed')).toBeVisible();
 });
 
 test('a running run has no Delete', async () => {

@@ -55,7 +55,7 @@ test('the ticker stops in the background', async () => {
   expect(getTimeSettings).not.toHaveBeenCalled();
 });
 
-test('the countdown catches up on foreground', async () => {
+test('the countdown is updated on foreground', async () => {
   const app = await renderEightRunningMachines();
   await setAppState('background');
   await waitSeconds(app, 10);

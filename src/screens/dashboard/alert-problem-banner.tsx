@@ -5,9 +5,10 @@ import { reconcileAlerts } from '../../actions/reconcile-alerts';
 import { getSettings } from '../../db/settings-queries';
 import { getAlertProblem } from '../../domain/alert-status';
 import type { Run } from '../../domain/run';
-import { useAlertStatus, useOpenSystemSettings } from '../../hooks/use-alert-status';
+import { useAlertStatus } from '../../hooks/use-alert-status';
 import { useApp } from '../../hooks/use-app';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
+import { useOpenSystemSettings } from '../../hooks/use-open-system-settings';
 import { Banner } from '../../ui/banner';
 
 const ALERTS_OFF_DESCRIPTIONS = {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { TimeText } from '../../components/time-text';
 import { formatCountdown } from '../../domain/duration-format';
-import { type Run, getEndMs, getProgress, getRemainingSec } from '../../domain/run';
+import { type Run, getEndMs, getProgress, getRemainingSec, isDue } from '../../domain/run';
 import { formatTimeAndDay } from '../../domain/time-format';
 import { useTime } from '../../hooks/use-time';
 import { rowStyles } from '../../ui/list-row';
@@ -26,9 +26,11 @@ export function CardCountdown({ run, color }: CardCountdownProps): ReactNode {
             maxFontSizeMultiplier={1.5}
             formatText={({ nowMs }) => formatCountdown(getRemainingSec(run, nowMs))}
           />
-          <Text variant="secondary" color="textSecondary">
-            left
-          </Text>
+          <TimeText
+            variant="secondary"
+            color="textSecondary"
+            formatText={({ nowMs }) => (isDue(run, nowMs) ? '' : 'left')}
+          />
         </View>
         <Text variant="secondary" color="textSecondary">
           ends{' '}

@@ -6,6 +6,7 @@ import Animated, { FadeIn, LinearTransition, useReducedMotion } from 'react-nati
 
 import { CardCountdown } from './card-countdown';
 import { QuickStartButton } from './quick-start-button';
+import { useWasRecentlyDone } from './use-was-recently-done';
 import { MachineSummary } from '../../components/machine-summary';
 import { MachineTouchable } from '../../components/machine-touchable';
 import { UnloadButtons } from '../../components/unload-buttons';
@@ -22,6 +23,8 @@ export function MachineCard({ machine, openRun, quickStartPreset }: MachineState
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const isDone = openRun?.status === 'finished';
+  // The start button replaces "Mark unloaded", and must not receive the second tap of a double tap.
+  const isStartDisabled = useWasRecentlyDone(isDone);
   return (
     <Animated.View
       layout={LAYOUT_TRANSITION}
@@ -51,7 +54,11 @@ export function MachineCard({ machine, openRun, quickStartPreset }: MachineState
       )}
       {!openRun && (
         <Animated.View entering={FADE_IN} style={styles.buttons}>
-          <QuickStartButton machine={machine} preset={quickStartPreset} />
+          <QuickStartButton
+            machine={machine}
+            preset={quickStartPreset}
+            isDisabled={isStartDisabled}
+          />
         </Animated.View>
       )}
       <View style={styles.detailButton}>

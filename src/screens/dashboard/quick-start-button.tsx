@@ -11,9 +11,14 @@ import { Button } from '../../ui/button';
 interface QuickStartButtonProps {
   machine: Machine;
   preset: CyclePreset | null;
+  isDisabled: boolean;
 }
 
-export function QuickStartButton({ machine, preset }: QuickStartButtonProps): ReactNode {
+export function QuickStartButton({
+  machine,
+  preset,
+  isDisabled,
+}: QuickStartButtonProps): ReactNode {
   const { startRun } = useRunActions();
   if (!preset) {
     return (
@@ -21,6 +26,7 @@ export function QuickStartButton({ machine, preset }: QuickStartButtonProps): Re
         label="Choose a cycle"
         spokenLabel={`Choose a cycle for ${machine.name}`}
         variant="tonal"
+        isDisabled={isDisabled}
         onPress={() => router.navigate(`/machines/${machine.id}/start`)}
       />
     );
@@ -30,6 +36,7 @@ export function QuickStartButton({ machine, preset }: QuickStartButtonProps): Re
       label={`${preset.name} · ${formatDuration(preset.durationSec)}`}
       spokenLabel={`Start ${preset.name} on ${machine.name}, ${formatSpokenDuration(preset.durationSec)}`}
       variant="tonal"
+      isDisabled={isDisabled}
       icon={Play}
       onPress={() => startRun({ machineId: machine.id, cycle: preset, presetId: preset.id })}
     />

@@ -29,7 +29,7 @@ export function HistoryScreen(): ReactNode {
   const hasRuns = useDatabaseQuery(hasAnyRun);
   const machines = useDatabaseQuery(getHistoryMachines);
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  // The selected machine can leave the list: a deleted one goes with its last run.
+  // A deleted machine is removed from `machines` when its last run is deleted.
   const selectedMachine = hasRuns ? machines.find(({ id }) => id === selectedId) : undefined;
 
   function shareCsv(): void {

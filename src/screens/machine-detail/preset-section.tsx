@@ -8,7 +8,7 @@ import type { AnimatedRef } from 'react-native-reanimated';
 import { reorderPresets } from '../../actions/preset-actions';
 import { getPresets } from '../../db/preset-queries';
 import type { CyclePreset } from '../../domain/cycle';
-import { formatDuration } from '../../domain/duration-format';
+import { formatDuration, formatEarlyAlert } from '../../domain/duration-format';
 import { SOUNDS } from '../../domain/sound';
 import { useApp } from '../../hooks/use-app';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
@@ -56,7 +56,7 @@ function PresetRow({ preset }: { preset: CyclePreset }): ReactNode {
   const details = [
     formatDuration(preset.durationSec),
     SOUNDS[preset.soundId].label,
-    preset.earlyAlertMin > 0 && `alert ${preset.earlyAlertMin} min before`,
+    preset.earlyAlertMin > 0 && formatEarlyAlert(preset.earlyAlertMin),
   ].filter(Boolean);
   return (
     <Touchable

@@ -11,6 +11,7 @@ import { AppReactContext, useApp } from '../../hooks/use-app';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import type { Services } from '../../services/services';
 import { FONT_FILES } from '../../ui/font-files';
+import { ScreenReaderContext } from '../../ui/screen-reader';
 import { SnackbarProvider } from '../../ui/snackbar-provider';
 
 interface AppProviderProps {
@@ -59,15 +60,15 @@ export function AppProvider({ services, children }: AppProviderProps): ReactNode
 }
 
 function UiProviders({ children }: { children: ReactNode }): ReactNode {
-  const { appearance, isScreenReaderEnabled } = useApp();
+  const { appearance, screenReader } = useApp();
   const { theme } = useDatabaseQuery(getSettings);
   return (
     <ThemeProvider preference={theme} appearance={appearance}>
       <GestureHandlerRootView>
         <KeyboardProvider>
-          <SnackbarProvider isScreenReaderEnabled={isScreenReaderEnabled}>
-            {children}
-          </SnackbarProvider>
+          <ScreenReaderContext value={screenReader}>
+            <SnackbarProvider>{children}</SnackbarProvider>
+          </ScreenReaderContext>
         </KeyboardProvider>
       </GestureHandlerRootView>
     </ThemeProvider>

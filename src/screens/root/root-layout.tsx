@@ -4,12 +4,14 @@ import {
   type ErrorBoundaryProps,
   ThemeProvider as NavigationThemeProvider,
   Stack,
+  useSegments,
 } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { ErrorScreen } from './error-screen';
 import { useAlertResponses } from '../../hooks/use-alert-responses';
-import { useAlertRetry } from '../../hooks/use-alert-status';
+import { useAlertRetry } from '../../hooks/use-alert-retry';
 import { useAppLifecycle } from '../../hooks/use-app-lifecycle';
 import { useDueRuns } from '../../hooks/use-due-runs';
 import { RADIUS, TEXT_STYLES, useTheme } from '../../ui/theme';
@@ -20,9 +22,17 @@ export const unstable_settings = { anchor: '(tabs)' };
 const SHEET_OPTIONS = {
   presentation: 'formSheet' as const,
   headerShown: false,
-  sheetAllowedDetents: [0.7, 1],
+  // Android lays a sheet out at its largest detent, which hides the end of it at a smaller one.
+  sheetAllowedDetents: Platform.OS === 'android' ? [0.85] : [0.7, 1],
   sheetGrabberVisible: true,
   sheetCornerRadius: RADIUS.card,
+};
+
+const MODAL_ROUTES = {
+  'machines/[machineId]/start': SHEET_OPTIONS,
+  'runs/[runId]/time-left': SHEET_OPTIONS,
+  'runs/[runId]/move-to-dryer': SHEET_OPTIONS,
+  premium: { title: 'Premium', presentation: 'modal' as const },
 };
 
 export function RootLayout(): ReactNode {
@@ -55,14 +65,13 @@ export function RootLayout(): ReactNode {
         <Stack.Screen name="machines/[machineId]/index" options={{ title: 'Machine' }} />
         <Stack.Screen name="machines/[machineId]/edit" options={{ title: 'Edit Machine' }} />
         <Stack.Screen name="machines/[machineId]/new-cycle" options={{ title: 'Add Cycle' }} />
-        <Stack.Screen name="machines/[machineId]/start" options={SHEET_OPTIONS} />
         <Stack.Screen name="cycles/[presetId]" options={{ title: 'Edit Cycle' }} />
-        <Stack.Screen name="runs/[runId]/time-left" options={SHEET_OPTIONS} />
-        <Stack.Screen name="runs/[runId]/move-to-dryer" options={SHEET_OPTIONS} />
         <Stack.Screen name="statistics" options={{ title: 'Statistics' }} />
         <Stack.Screen name="default-sound" options={{ title: 'Default Sound' }} />
         <Stack.Screen name="default-early-alert" options={{ title: 'Default Early Alert' }} />
-        <Stack.Screen name="premium" options={{ title: 'Premium', presentation: 'modal' }} />
+        {Object.entries(MODAL_ROUTES).map(([name, options]) => (
+          <Stack.Screen key={name} name={name} options={options} />
+        ))}
       </Stack>
       <AppEffects />
     </NavigationThemeProvider>
@@ -71,9 +80,10 @@ export function RootLayout(): ReactNode {
 
 /** A component of its own, so that these subscriptions never render the navigator. */
 function AppEffects(): ReactNode {
+  const isModalOpen = useSegments().join('/') in MODAL_ROUTES;
   useAppLifecycle();
   useDueRuns();
-  useAlertResponses();
+  useAlertResponses(isModalOpen);
   useAlertRetry();
   return null;
 }

@@ -21,7 +21,7 @@ export function ThemeProvider({ preference, appearance, children }: ThemeProvide
     appearance.applyTheme(preference, theme.colors.background);
   }, [appearance, preference, theme]);
 
-  // The splash screen stays until the first themed frame, so that a dark launch never flashes white.
+  // The splash screen stays until the first themed frame, so that no blank window shows.
   useEffect(() => appearance.hideSplashScreen(), [appearance]);
 
   return (

@@ -8,7 +8,8 @@ import type { ReactNode } from 'react';
 import { type Run, getEarlyAlertMs, getEndMs } from '../../domain/run';
 import { formatStartZone } from '../../domain/run-format';
 import { formatTimeAndDay } from '../../domain/time-format';
-import { useMinuteTime } from '../../hooks/use-time';
+import type { LocalTime } from '../../domain/time-zone';
+import { useMinuteTime, useTime } from '../../hooks/use-time';
 import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 
@@ -21,7 +22,7 @@ const END_ROWS = {
 
 export function RunTimeline({ run }: { run: Run }): ReactNode {
   const time = useMinuteTime();
-  const earlyAlertMs = getEarlyAlertMs(run);
+  const earlyAlertText = useTime((currentTime) => formatEarlyAlertTime(run, currentTime));
   return (
     <ListCard>
       <ListRow
@@ -31,11 +32,7 @@ export function RunTimeline({ run }: { run: Run }): ReactNode {
         description={formatStartZone(run, time) ?? undefined}
       />
       {run.status === 'running' && (
-        <ListRow
-          icon={BellRing}
-          label="Early alert"
-          value={earlyAlertMs === null ? 'Off' : formatTimeAndDay(earlyAlertMs, time)}
-        />
+        <ListRow icon={BellRing} label="Early alert" value={earlyAlertText} />
       )}
       <ListRow {...END_ROWS[run.status]} value={formatTimeAndDay(getEndMs(run), time)} />
       {run.status === 'unloaded' && (
@@ -51,4 +48,13 @@ export function RunTimeline({ run }: { run: Run }): ReactNode {
       )}
     </ListCard>
   );
+}
+
+/** A past time is not shown: after "Set time left", no alert may have fired at it. */
+function formatEarlyAlertTime(run: Run, time: LocalTime): string {
+  const earlyAlertMs = getEarlyAlertMs(run);
+  if (earlyAlertMs === null) {
+    return 'Off';
+  }
+  return earlyAlertMs <= time.nowMs ? 'Passed' : formatTimeAndDay(earlyAlertMs, time);
 }

@@ -10,7 +10,7 @@ import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 
 const PRIVACY_STATEMENT =
-  'There is no account, and the app collects and sends nothing. Your data stays on this phone unless you export it. An iPhone’s own backup includes it.';
+  'There is no account, and the app collects and sends nothing. Your data is kept on this phone. An iPhone’s own backup includes it, and a transfer to a new phone may too.';
 
 export function AboutSection(): ReactNode {
   const { appVersion } = useApp();

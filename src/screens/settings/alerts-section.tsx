@@ -5,10 +5,12 @@ import type { ReactNode } from 'react';
 
 import { usePreferences } from './use-preferences';
 import { sendTestAlert } from '../../actions/alert-permission';
+import { REMINDER_DELAYS_MIN } from '../../domain/alert';
 import type { NotificationPermission } from '../../domain/alert-status';
-import { useAlertStatus, useOpenSystemSettings } from '../../hooks/use-alert-status';
+import { useAlertStatus } from '../../hooks/use-alert-status';
 import { useApp } from '../../hooks/use-app';
 import { useErrorGuard } from '../../hooks/use-error-guard';
+import { useOpenSystemSettings } from '../../hooks/use-open-system-settings';
 import { ListCard } from '../../ui/card';
 import { ListRow, SwitchRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
@@ -48,7 +50,7 @@ export function AlertsSection(): ReactNode {
         <SwitchRow
           icon={Repeat}
           label="Unload reminders"
-          description="15 and 60 min after the finish"
+          description={`${REMINDER_DELAYS_MIN.join(' and ')} min after the finish`}
           isOn={preferences.unloadRemindersEnabled}
           onChange={(isOn) => savePreferences({ unloadRemindersEnabled: isOn })}
         />

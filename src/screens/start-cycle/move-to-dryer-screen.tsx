@@ -3,31 +3,10 @@ import { type ReactNode, useState } from 'react';
 
 import { CycleChooser } from './cycle-chooser';
 import { MachineDoor } from '../../components/machine-door';
-import { getFreeDryers } from '../../db/dashboard-queries';
-import type { Database } from '../../db/database';
-import { getRunWithMachine } from '../../db/run-queries';
-import type { Machine } from '../../domain/machine';
+import { getMoveOptions } from '../../db/dashboard-queries';
 import { useRouteRecord } from '../../hooks/use-route-record';
 import { Chip, ChipRow } from '../../ui/chip';
 import { Sheet } from '../../ui/sheet';
-
-interface MoveOptions {
-  washer: Machine;
-  dryers: Machine[];
-  defaultDryer: Machine;
-}
-
-/** Returns undefined unless `runId` is a finished wash and a dryer is free. */
-function getMoveOptions(database: Database, runId: string): MoveOptions | undefined {
-  const wash = getRunWithMachine(database, runId);
-  if (wash?.run.status !== 'finished' || wash.machine.machineType !== 'washer') {
-    return undefined;
-  }
-  const dryers = getFreeDryers(database);
-  const defaultDryer =
-    dryers.find(({ location }) => location === wash.machine.location) ?? dryers[0];
-  return defaultDryer && { washer: wash.machine, dryers, defaultDryer };
-}
 
 export function MoveToDryerScreen(): ReactNode {
   const { runId } = useLocalSearchParams<{ runId: string }>();

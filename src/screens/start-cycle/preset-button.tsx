@@ -3,7 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Cycle, isValidEarlyAlert } from '../../domain/cycle';
-import { formatDuration, formatSpokenDuration } from '../../domain/duration-format';
+import {
+  formatDuration,
+  formatEarlyAlert,
+  formatSpokenDuration,
+} from '../../domain/duration-format';
 import { SECOND_MS } from '../../domain/instant';
 import { formatTimeAndDay } from '../../domain/time-format';
 import { useMinuteTime } from '../../hooks/use-time';
@@ -28,7 +32,7 @@ export function PresetButton({ cycle, machineName, onPress }: PresetButtonProps)
   const details = [
     machineName,
     `ends ${formatTimeAndDay(time.nowMs + durationSec * SECOND_MS, time)}`,
-    hasEarlyAlert && `alert ${earlyAlertMin} min before`,
+    hasEarlyAlert && formatEarlyAlert(earlyAlertMin),
   ].filter(Boolean);
   return (
     <Touchable

@@ -5,11 +5,9 @@ import { FormProvider } from 'react-hook-form';
 import { setTimeLeft } from '../../actions/run-actions';
 import { DurationFields } from '../../components/duration-fields';
 import { MachineDoor } from '../../components/machine-door';
-import type { Database } from '../../db/database';
-import { type RunWithMachine, getRunWithMachine } from '../../db/run-queries';
+import { getOpenRunWithMachine } from '../../db/run-queries';
 import { type DurationDraft, toDurationSec, validateTimeLeftDraft } from '../../domain/cycle-draft';
-import { isOpen } from '../../domain/run';
-import { formatNewEndMessage } from '../../hooks/run-messages';
+import { formatNewEndMessage } from '../../domain/run-format';
 import { useApp } from '../../hooks/use-app';
 import { useDraftForm } from '../../hooks/use-draft-form';
 import { useRouteRecord } from '../../hooks/use-route-record';
@@ -18,11 +16,6 @@ import { Card } from '../../ui/card';
 import { Footnote } from '../../ui/section';
 import { Sheet } from '../../ui/sheet';
 import { useSetSnackbar } from '../../ui/snackbar-provider';
-
-function getOpenRunWithMachine(database: Database, runId: string): RunWithMachine | undefined {
-  const record = getRunWithMachine(database, runId);
-  return record && isOpen(record.run) ? record : undefined;
-}
 
 export function TimeLeftScreen(): ReactNode {
   const { runId } = useLocalSearchParams<{ runId: string }>();
