@@ -35,7 +35,7 @@ const NATIVE_SERVICE_MODULES = [
   'react-native-haptic-feedback',
 ];
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'bench/**'];
 
 module.exports = defineConfig([
   globalIgnores(['**/.expo/', 'android/', 'ios/', 'dist/', 'coverage/', 'src/db/migrations/']),
@@ -47,11 +47,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: [
-            ['builtin', 'external'],
-            ['parent', 'sibling', 'index'],
-          ],
-          'newlines-between': 'always',
+          groups: [['builtin', 'external'], 'parent', 'sibling'],
           alphabetize: { order: 'asc' },
         },
       ],

@@ -10,7 +10,7 @@ const OUTPUT_DIRECTORY = 'screenshots';
 const ANIMATION_MS = 400;
 const SMALL_PHONE_SIZE = { width: 320, height: 640 };
 
-// The last variant is the one that the scenarios are played in.
+// The last variant is the one that the scenarios run in.
 const VARIANTS = [
   { name: 'small-dark', viewport: SMALL_PHONE_SIZE, colorScheme: 'dark' },
   { name: 'small-light', viewport: SMALL_PHONE_SIZE, colorScheme: 'light' },
@@ -31,18 +31,18 @@ async function captureVariants(page: Page, fileName: string): Promise<void> {
   }
 }
 
-/** Plays the scenarios named on the command line, or all of them. */
+/** Runs the scenarios named on the command line, or all of them. */
 async function captureScreenshots(browser: Browser, previewUrl: string): Promise<void> {
   const selectedNames = process.argv.slice(2);
   if (selectedNames.length === 0) {
     await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
   }
-  for (const [name, playScenario] of Object.entries(SCENARIOS)) {
+  for (const [name, runScenario] of Object.entries(SCENARIOS)) {
     if (selectedNames.length === 0 || selectedNames.includes(name)) {
       const preview = await openPreviewPage(browser, previewUrl);
-      await playScenario(preview, (state) => captureVariants(preview.page, `${name}-${state}`));
+      await runScenario(preview, (state) => captureVariants(preview.page, `${name}-${state}`));
       await preview.page.close();
-      console.log([`Captured ${name}`, ...new Set(preview.problems)].join('\n  '));
+      console.log([`Captured ${name}`, ...new Set(preview.errorMessages)].join('\n  '));
     }
   }
 }

@@ -6,38 +6,36 @@ import { runInPreview } from './preview/run-in-preview';
 
 /** Times a wash from an empty app to "Unloaded" in History, across a reload. */
 async function testMainJob(browser: Browser, previewUrl: string): Promise<void> {
-  const { page, problems, press, fill, waitForText, pressControl } = await openPreviewPage(
-    browser,
-    previewUrl,
-  );
+  const { page, errorMessages, pressControl, fillField, waitForText, pressPanelButton } =
+    await openPreviewPage(browser, previewUrl);
 
-  await press('Add Machine');
-  await fill('Name', 'Basement left');
-  await press('Save');
+  await pressControl('Add Machine');
+  await fillField('Name', 'Basement left');
+  await pressControl('Save');
 
-  await press('Basement left, idle');
-  await press('Add cycle');
-  await fill('Name', 'Rinse');
-  await fill('Minutes', '2');
-  await fill('Early alert', '1');
-  await press('Save');
+  await pressControl('Basement left, idle');
+  await pressControl('Add cycle');
+  await fillField('Name', 'Rinse');
+  await fillField('Minutes', '2');
+  await fillField('Early alert', '1');
+  await pressControl('Save');
 
-  await press('Start a cycle');
-  await press(/^Start Rinse, 2 minutes/);
-  await press('Allow');
+  await pressControl('Start a cycle');
+  await pressControl(/^Start Rinse, 2 minutes/);
+  await pressControl('Allow');
   await page.reload();
   await waitForText('Running: Rinse');
 
-  await pressControl('+1 min');
+  await pressPanelButton('+1 min');
   await waitForText('Basement left: Rinse ends in 1 min');
-  await pressControl('+1 min');
+  await pressPanelButton('+1 min');
   await waitForText('Basement left: Rinse finished');
 
-  await press('Mark unloaded');
-  await press('History', 'tab');
+  await pressControl('Mark unloaded');
+  await pressControl('History', 'tab');
   await page.getByRole('button', { name: /^Basement left, Rinse, .*, Unloaded$/ }).waitFor();
 
-  assert.deepEqual(problems, []);
+  assert.deepEqual(errorMessages, []);
   console.log('Smoke test passed');
 }
 

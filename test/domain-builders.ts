@@ -1,6 +1,6 @@
+import { createRun } from '../src/domain/run';
 import { COTTON } from './test-app';
 import { BERLIN, START_UTC } from './test-services';
-import { createRun } from '../src/domain/run';
 
 export const START_MS = Date.parse(START_UTC);
 /** The end of the run that `buildRun` returns: 14:35 in Berlin. */

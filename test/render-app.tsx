@@ -2,9 +2,9 @@ import { fireEvent, userEvent } from '@testing-library/react-native';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
-import { flushPromises } from './test-app';
 import { MINUTE_MS, SECOND_MS } from '../src/domain/instant';
 import { AppProvider } from '../src/screens/root/app-provider';
+import { flushPromises } from './test-app';
 
 const user = userEvent.setup({
   advanceTimers: (durationMs) => jest.advanceTimersByTime(durationMs),
@@ -27,7 +27,7 @@ export async function renderApp(app, initialUrl = '/') {
     return <AppProvider services={app}>{children}</AppProvider>;
   }
   renderRouter('./src/app', { wrapper: Wrapper, initialUrl });
-  await settle();
+  await flushUpdates();
 }
 
 export async function relaunchApp(app, initialUrl = '/') {
@@ -36,7 +36,7 @@ export async function relaunchApp(app, initialUrl = '/') {
 }
 
 /** Runs `change`, then lets promises, effects and navigation complete. */
-export async function settle(change = () => {}) {
+export async function flushUpdates(change = () => {}) {
   await act(async () => {
     change();
     await flushPromises();
@@ -45,7 +45,7 @@ export async function settle(change = () => {}) {
 }
 
 export async function setAppState(state) {
-  await settle(() => appStateListeners.forEach((listener) => listener(state)));
+  await flushUpdates(() => appStateListeners.forEach((listener) => listener(state)));
 }
 
 /** Lets time pass with the app open, tick by tick. */
@@ -65,14 +65,14 @@ export async function skipMinutes(app, minutes) {
 }
 
 /** One tap, on the control with this accessible name. */
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   await user.press(screen.getByRole(role, { name }));
-  await settle();
+  await flushUpdates();
 }
 
 export async function openTab(name) {
   await user.press(screen.getByLabelText(name));
-  await settle();
+  await flushUpdates();
 }
 
 /** Replaces the text of each field, given by its label. */
@@ -80,7 +80,7 @@ export async function fillFields(textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) {
     await user.paste(screen.getByLabelText(label), text);
   }
-  await settle();
+  await flushUpdates();
 }
 
 /** Makes every later write fail, as full storage does. */
@@ -93,5 +93,7 @@ export async function performAccessibilityAction(name, actionName) {
   expect(element.props.accessibilityActions).toContainEqual(
     expect.objectContaining({ name: actionName }),
   );
-  await settle(() => fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }));
+  await flushUpdates(() =>
+    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
 }

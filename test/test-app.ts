@@ -1,4 +1,3 @@
-import { createTestServices } from './test-services';
 import { createAppContext } from '../src/actions/app-context';
 import { createMachine } from '../src/actions/machine-actions';
 import { refreshPremium } from '../src/actions/premium-actions';
@@ -7,6 +6,7 @@ import { resumeApp } from '../src/actions/resume-app';
 import { startRun } from '../src/actions/start-run';
 import { updateStore } from '../src/actions/store';
 import { MINUTE_MS } from '../src/domain/instant';
+import { createTestServices } from './test-services';
 
 export const COTTON = { name: 'Cotton', durationSec: 5400, earlyAlertMin: 0, soundId: 'chime' };
 

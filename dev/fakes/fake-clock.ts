@@ -1,7 +1,7 @@
-import { type KeyValueStorage, createPersistedStore } from './persisted-store';
 import { type Store, updateStore } from '../../src/actions/store';
 import type { TimeSettings } from '../../src/domain/time-zone';
 import type { Clock } from '../../src/services/clock';
+import { type KeyValueStorage, createPersistedStore } from './persisted-store';
 
 interface FakeClockState extends TimeSettings {
   offsetMs: number;

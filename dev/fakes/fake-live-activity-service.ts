@@ -1,4 +1,3 @@
-import { type KeyValueStorage, createPersistedStore } from './persisted-store';
 import { type Store, updateStore } from '../../src/actions/store';
 import {
   ACTIVITY_LIFETIME_MS,
@@ -7,6 +6,7 @@ import {
 } from '../../src/domain/live-activity-plan';
 import type { Clock } from '../../src/services/clock';
 import type { LiveActivityService } from '../../src/services/live-activity-service';
+import { type KeyValueStorage, createPersistedStore } from './persisted-store';
 
 interface FakeLiveActivity extends LiveActivityRecord {
   id: string;

@@ -1,9 +1,9 @@
-import { type KeyValueStorage, createPersistedStore } from './persisted-store';
 import { type Store, createStore, updateStore } from '../../src/actions/store';
 import { type Alert, type AlertResponse, TEST_ALERT } from '../../src/domain/alert';
 import type { NotificationPermission } from '../../src/domain/alert-status';
 import type { Clock } from '../../src/services/clock';
 import type { NotificationService } from '../../src/services/notification-service';
+import { type KeyValueStorage, createPersistedStore } from './persisted-store';
 
 /** A test alert has no `type` and no `payload`. */
 export type DeliveredAlert = Pick<Alert, 'id' | 'title' | 'body' | 'channel'> & Partial<Alert>;

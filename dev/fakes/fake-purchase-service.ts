@@ -1,6 +1,6 @@
-import { type KeyValueStorage, createPersistedStore } from './persisted-store';
 import { type Store, updateStore } from '../../src/actions/store';
 import type { Product, PurchaseService } from '../../src/services/purchase-service';
+import { type KeyValueStorage, createPersistedStore } from './persisted-store';
 
 /** Longer than the app's timeout. */
 const SLOW_RESPONSE_MS = 15_000;

@@ -1,3 +1,8 @@
+import { version } from '../../package.json';
+import type { Database } from '../../src/db/database';
+import type { SoundId } from '../../src/domain/sound';
+import type { TimeSettings } from '../../src/domain/time-zone';
+import type { Services } from '../../src/services/services';
 import { type FakeClock, createFakeClock } from './fake-clock';
 import {
   type FakeLiveActivityService,
@@ -9,11 +14,6 @@ import {
 } from './fake-notification-service';
 import { type FakePurchaseService, createFakePurchaseService } from './fake-purchase-service';
 import type { KeyValueStorage } from './persisted-store';
-import { version } from '../../package.json';
-import type { Database } from '../../src/db/database';
-import type { SoundId } from '../../src/domain/sound';
-import type { TimeSettings } from '../../src/domain/time-zone';
-import type { Services } from '../../src/services/services';
 
 /** What the app asked of the fakes that have no other state. */
 interface RecordedCalls {

@@ -1,8 +1,8 @@
 import { Asset } from 'expo-asset';
 
-import { openPreviewDatabase } from './preview-database';
 import { SOUNDS, type SoundId } from '../../src/domain/sound';
 import { type FakeServices, createFakeServices } from '../fakes/fake-services';
+import { openPreviewDatabase } from './preview-database';
 
 const soundFiles = require.context('../../assets/sounds', false, /\.wav$/);
 const audio = new Audio();

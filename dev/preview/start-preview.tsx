@@ -1,9 +1,9 @@
 import { createRoot } from 'react-dom/client';
 
+import { registerApp } from '../../src/register-app';
 import { ControlPanel } from './control-panel';
 import { createPreviewServices } from './preview-services';
 import { SystemOverlay } from './system-overlay';
-import { registerApp } from '../../src/register-app';
 import './preview.css';
 
 const DELIVERY_INTERVAL_MS = 250;

@@ -3,8 +3,8 @@ import { IOSConfig } from 'expo/config-plugins';
 import { readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
-import { SOUND_FILE_NAMES, assertEqual, assertSoundFiles } from './assertions';
 import appConfig from '../../app.config';
+import { SOUND_FILE_NAMES, assertEqual, assertSoundFiles } from './assertions';
 
 const EXTENSION_NAME = 'ExpoWidgetsTarget';
 const APP_GROUP_ENTITLEMENT = {

@@ -8,14 +8,14 @@ export const PHONE_SIZE = { width: 390, height: 844 };
 export interface PreviewPage {
   page: Page;
   /** Uncaught errors, and console warnings and errors. */
-  problems: string[];
+  errorMessages: string[];
   /** Clicks the visible control whose accessible name matches. */
-  press(name: string | RegExp, role?: 'button' | 'radio' | 'tab'): Promise<void>;
-  fill(label: string, text: string): Promise<void>;
+  pressControl(name: string | RegExp, role?: 'button' | 'radio' | 'tab'): Promise<void>;
+  fillField(label: string, text: string): Promise<void>;
   waitForText(text: string | RegExp): Promise<void>;
   /** Presses a button of the control panel, which is closed at phone width. */
-  pressControl(label: string): Promise<void>;
-  selectControl(id: string, value: string): Promise<void>;
+  pressPanelButton(label: string): Promise<void>;
+  selectPanelOption(id: string, value: string): Promise<void>;
   loadSample(name: string): Promise<void>;
 }
 
@@ -27,11 +27,11 @@ export async function openPreviewPage(browser: Browser, previewUrl: string): Pro
     deviceScaleFactor: 2,
     timezoneId: 'Europe/Berlin',
   });
-  const problems: string[] = [];
-  page.on('pageerror', (error) => problems.push(error.message));
+  const errorMessages: string[] = [];
+  page.on('pageerror', (error) => errorMessages.push(error.message));
   page.on('console', (message) => {
     if (['warning', 'error'].includes(message.type())) {
-      problems.push(message.text());
+      errorMessages.push(message.text());
     }
   });
   await page.clock.setSystemTime('2027-01-15T12:53:30Z');
@@ -42,23 +42,23 @@ export async function openPreviewPage(browser: Browser, previewUrl: string): Pro
     return locator.filter({ visible: true }).first();
   }
 
-  async function pressControl(label: string): Promise<void> {
+  async function pressPanelButton(label: string): Promise<void> {
     await page.locator('#preview').getByText(label, { exact: true }).dispatchEvent('click');
   }
 
   return {
     page,
-    problems,
-    press: (name, role = 'button') =>
+    errorMessages,
+    pressControl: (name, role = 'button') =>
       getFirstVisible(page.getByRole(role, { name, exact: true })).click(),
-    fill: (label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text),
+    fillField: (label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text),
     waitForText: (text) => getFirstVisible(page.getByText(text)).waitFor(),
-    pressControl,
-    async selectControl(id, value) {
+    pressPanelButton,
+    async selectPanelOption(id, value) {
       await page.locator(`#${id}`).selectOption(value, { force: true });
     },
     async loadSample(name) {
-      await Promise.all([page.waitForEvent('load'), pressControl(`Load sample: ${name}`)]);
+      await Promise.all([page.waitForEvent('load'), pressPanelButton(`Load sample: ${name}`)]);
       await page.getByText('to unload ·').waitFor();
     },
   };

@@ -1,224 +1,237 @@
 import type { PreviewPage } from '../preview/preview-page';
 
-type Capture = (state: string) => Promise<void>;
-type Scenario = (preview: PreviewPage, capture: Capture) => Promise<void>;
+type CaptureState = (state: string) => Promise<void>;
+type Scenario = (preview: PreviewPage, captureState: CaptureState) => Promise<void>;
 
-const playFirstUse: Scenario = async (preview, capture) => {
-  const { page, press, fill, waitForText, pressControl, selectControl } = preview;
-  await capture('dashboard');
-  await press('History', 'tab');
-  await capture('history');
-  await press('Dashboard', 'tab');
-  await press('Add Machine');
-  await capture('add-machine');
-  await press('Save');
-  await capture('add-machine-error');
-  await fill('Name', 'Washer 1');
+const runFirstUseScenario: Scenario = async (preview, captureState) => {
+  const { page, pressControl, fillField, waitForText, pressPanelButton, selectPanelOption } =
+    preview;
+  await captureState('dashboard');
+  await pressControl('History', 'tab');
+  await captureState('history');
+  await pressControl('Dashboard', 'tab');
+  await pressControl('Add Machine');
+  await captureState('add-machine');
+  await pressControl('Save');
+  await captureState('add-machine-error');
+  await fillField('Name', 'Washer 1');
   await page.getByRole('link', { name: /back/i }).click();
-  await capture('discard-dialog');
-  await press('Keep editing');
-  await press('Save');
-  await capture('one-machine');
-  await press('Details of Washer 1');
-  await capture('machine-detail');
-  await press('Start a cycle');
-  await capture('start-cycle');
-  await press('Add cycle');
-  await capture('add-cycle');
-  await fill('Minutes', '90');
-  await press('Save');
-  await capture('add-cycle-error');
-  await fill('Name', 'Cotton 40°');
-  await press('1½ h', 'radio');
-  await fill('Early alert', '5');
-  await press('Save');
-  await press('Start a cycle');
-  await press(/^Start Cotton 40°, /);
-  await press('Allow');
-  await capture('started');
-  await pressControl('+1 h');
-  await pressControl('+1 h');
+  await captureState('discard-dialog');
+  await pressControl('Keep editing');
+  await pressControl('Save');
+  await captureState('one-machine');
+  await pressControl('Details of Washer 1');
+  await captureState('machine-detail');
+  await pressControl('Start a cycle');
+  await captureState('start-cycle');
+  await pressControl('Add cycle');
+  await captureState('add-cycle');
+  await fillField('Minutes', '90');
+  await pressControl('Save');
+  await captureState('add-cycle-error');
+  await fillField('Name', 'Cotton 40°');
+  await pressControl('1½ h', 'radio');
+  await fillField('Early alert', '5');
+  await pressControl('Save');
+  await pressControl('Start a cycle');
+  await pressControl(/^Start Cotton 40°, /);
+  await pressControl('Allow');
+  await captureState('started');
+  await pressPanelButton('+1 h');
+  await pressPanelButton('+1 h');
   await waitForText('Time to unload.');
-  await capture('alerts');
-  await press('Mark unloaded');
-  await selectControl('subscription', 'active');
+  await captureState('alerts');
+  await pressControl('Mark unloaded');
+  await selectPanelOption('subscription', 'active');
   await page.goto('/statistics');
   await waitForText('Running hours');
-  await capture('statistics');
+  await captureState('statistics');
 };
 
-const playDashboard: Scenario = async (preview, capture) => {
-  const { page, press, selectControl, loadSample } = preview;
-  await selectControl('permission', 'granted');
+const runDashboardScenario: Scenario = async (preview, captureState) => {
+  const { page, pressControl, selectPanelOption, loadSample } = preview;
+  await selectPanelOption('permission', 'granted');
   await loadSample('Household');
-  await capture('main');
-  await press(/^Washer 3, idle/);
-  await capture('start-cycle');
-  await press('Adjust');
-  await preview.fill('Early alert', '45');
-  await press(/^Start Quick wash, /);
-  await capture('adjust-error');
-  await press('Just this once');
-  await capture('just-this-once');
-  await press('Close');
-  await press(/^Move to dryer/);
-  await capture('move-to-dryer');
-  await press('Close');
-  await selectControl('permission', 'denied');
-  await capture('alerts-off');
-  await selectControl('permission', 'granted');
-  await selectControl('scheduling', 'failing');
-  await capture('scheduling-failed');
-  await selectControl('scheduling', 'working');
-  await selectControl('storage', 'full');
-  await press(/^Mark unloaded/);
-  await capture('write-failed');
-  await selectControl('storage', 'unreadable');
+  await captureState('main');
+  await pressControl(/^Washer 3, idle/);
+  await captureState('start-cycle');
+  await pressControl('Adjust');
+  await preview.fillField('Early alert', '45');
+  await pressControl(/^Start Quick wash, /);
+  await captureState('adjust-error');
+  await pressControl('Just this once');
+  await captureState('just-this-once');
+  await pressControl('Close');
+  await pressControl(/^Move to dryer/);
+  await captureState('move-to-dryer');
+  await pressControl('Close');
+  await selectPanelOption('permission', 'denied');
+  await captureState('alerts-off');
+  await selectPanelOption('permission', 'granted');
+  await selectPanelOption('scheduling', 'failing');
+  await captureState('scheduling-failed');
+  await selectPanelOption('scheduling', 'working');
+  await selectPanelOption('storage', 'full');
+  await pressControl(/^Mark unloaded/);
+  await captureState('write-failed');
+  await selectPanelOption('storage', 'unreadable');
   await page.reload();
   await preview.waitForText('Retry');
-  await capture('database-error');
+  await captureState('database-error');
 };
 
-const playMachines: Scenario = async ({ page, press, selectControl, loadSample }, capture) => {
-  await selectControl('permission', 'granted');
+const runMachinesScenario: Scenario = async (
+  { page, pressControl, selectPanelOption, loadSample },
+  captureState,
+) => {
+  await selectPanelOption('permission', 'granted');
   await loadSample('Household');
-  await press('Reorder machines');
-  await capture('order');
+  await pressControl('Reorder machines');
+  await captureState('order');
   await page.goBack();
-  await press('Details of Washer 3');
-  await capture('detail');
-  await press('Add cycle');
-  await capture('cycle-limit');
+  await pressControl('Details of Washer 3');
+  await captureState('detail');
+  await pressControl('Add cycle');
+  await captureState('cycle-limit');
   await page.goBack();
-  await press(/^Edit Cotton/);
-  await capture('edit-cycle');
-  await press('Delete cycle');
-  await capture('delete-dialog');
+  await pressControl(/^Edit Cotton/);
+  await captureState('edit-cycle');
+  await pressControl('Delete cycle');
+  await captureState('delete-dialog');
   await page.goto('/');
-  await press('Details of Basement left');
-  await capture('detail-running');
-  await press('Edit machine');
-  await capture('edit-running');
+  await pressControl('Details of Basement left');
+  await captureState('detail-running');
+  await pressControl('Edit machine');
+  await captureState('edit-running');
 };
 
-const playRuns: Scenario = async ({ page, press, selectControl, loadSample }, capture) => {
-  await selectControl('permission', 'granted');
+const runRunsScenario: Scenario = async (
+  { page, pressControl, selectPanelOption, loadSample },
+  captureState,
+) => {
+  await selectPanelOption('permission', 'granted');
   await loadSample('Household');
-  await press(/^Basement left, running/);
-  await capture('running');
-  await press('Set time left');
-  await capture('time-left');
-  await press('Close');
-  await press('Stop early');
-  await capture('cancelled');
+  await pressControl(/^Basement left, running/);
+  await captureState('running');
+  await pressControl('Set time left');
+  await captureState('time-left');
+  await pressControl('Close');
+  await pressControl('Stop early');
+  await captureState('cancelled');
   await page.goto('/');
-  await press(/^Heat-pump dryer, running/);
-  await capture('dryer');
+  await pressControl(/^Heat-pump dryer, running/);
+  await captureState('dryer');
   await page.goBack();
-  await press(/^Washer 2, done/);
-  await capture('finished');
-  await press(/^Mark unloaded/);
-  await capture('unloaded');
+  await pressControl(/^Washer 2, done/);
+  await captureState('finished');
+  await pressControl(/^Mark unloaded/);
+  await captureState('unloaded');
 };
 
-const playHistory: Scenario = async (preview, capture) => {
-  const { page, press, selectControl, loadSample } = preview;
+const runHistoryScenario: Scenario = async (preview, captureState) => {
+  const { page, pressControl, selectPanelOption, loadSample } = preview;
   await loadSample('Household');
-  await press('History', 'tab');
-  await capture('list');
-  await selectControl('time-zone', 'America/New_York');
-  await selectControl('clock-format', 'h12');
-  await capture('other-zone');
-  await press('Dryer 2', 'radio');
-  await capture('empty-filter');
-  await press('Statistics');
-  await capture('statistics-locked');
-  await selectControl('subscription', 'active');
-  await capture('statistics');
+  await pressControl('History', 'tab');
+  await captureState('list');
+  await selectPanelOption('time-zone', 'America/New_York');
+  await selectPanelOption('clock-format', 'h12');
+  await captureState('other-zone');
+  await pressControl('Dryer 2', 'radio');
+  await captureState('empty-filter');
+  await pressControl('Statistics');
+  await captureState('statistics-locked');
+  await selectPanelOption('subscription', 'active');
+  await captureState('statistics');
   await loadSample('20 machines');
   await page.goto('/statistics');
   await page
     .getByLabel(/ hours$/)
     .last()
     .scrollIntoViewIfNeeded();
-  await capture('statistics-20-machines');
+  await captureState('statistics-20-machines');
 };
 
-const playSettings: Scenario = async ({ page, press }, capture) => {
-  await press('Settings', 'tab');
-  await capture('top');
-  await press(/^Default sound/);
-  await capture('default-sound');
+const runSettingsScenario: Scenario = async ({ page, pressControl }, captureState) => {
+  await pressControl('Settings', 'tab');
+  await captureState('top');
+  await pressControl(/^Default sound/);
+  await captureState('default-sound');
   await page.goBack();
-  await press(/^Default early alert/);
-  await capture('default-early-alert');
+  await pressControl(/^Default early alert/);
+  await captureState('default-early-alert');
   await page.goBack();
   await page.getByText('Version').scrollIntoViewIfNeeded();
-  await capture('bottom');
+  await captureState('bottom');
 };
 
-const playPremium: Scenario = async ({ page, press, selectControl, waitForText }, capture) => {
+const runPremiumScenario: Scenario = async (
+  { page, pressControl, selectPanelOption, waitForText },
+  captureState,
+) => {
   async function openPremium(storeMode: string, expectedText: string): Promise<void> {
-    await selectControl('store-mode', storeMode);
+    await selectPanelOption('store-mode', storeMode);
     await page.goto('/premium');
     await waitForText(expectedText);
   }
 
   await openPremium('slow', 'Loading prices');
-  await capture('loading');
+  await captureState('loading');
   await openPremium('offline', 'Store unavailable');
-  await capture('unavailable');
+  await captureState('unavailable');
   await openPremium('noProducts', 'bought in this version');
-  await capture('no-products');
+  await captureState('no-products');
   await openPremium('online', 'Yearly');
-  await capture('products');
-  await press('Restore purchases');
-  await capture('nothing-to-restore');
+  await captureState('products');
+  await pressControl('Restore purchases');
+  await captureState('nothing-to-restore');
   for (const storeMode of ['declined', 'cancelled', 'pending']) {
-    await selectControl('store-mode', storeMode);
-    await press('Buy');
-    await capture(`buy-${storeMode}`);
+    await selectPanelOption('store-mode', storeMode);
+    await pressControl('Buy');
+    await captureState(`buy-${storeMode}`);
   }
   await openPremium('online', 'Yearly');
-  await selectControl('store-mode', 'slow');
-  await press('Buy');
-  await capture('buying');
+  await selectPanelOption('store-mode', 'slow');
+  await pressControl('Buy');
+  await captureState('buying');
   await waitForText('You have Premium');
-  await capture('bought');
+  await captureState('bought');
   await page.goto('/statistics');
   await waitForText('No statistics yet');
-  await capture('statistics-empty');
+  await captureState('statistics-empty');
 };
 
-const playLongNames: Scenario = async ({ page, press, selectControl, loadSample }, capture) => {
-  await selectControl('permission', 'granted');
-  await selectControl('clock-format', 'h12');
+const runLongNamesScenario: Scenario = async (
+  { page, pressControl, selectPanelOption, loadSample },
+  captureState,
+) => {
+  await selectPanelOption('permission', 'granted');
+  await selectPanelOption('clock-format', 'h12');
   await loadSample('12 machines');
-  await capture('dashboard');
-  await press(/no 02, running/);
-  await capture('run');
+  await captureState('dashboard');
+  await pressControl(/no 02, running/);
+  await captureState('run');
   await page.goBack();
-  await press(/^Move to dryer/);
-  await capture('move-to-dryer');
-  await press('Close');
-  await press(/no 09, idle/);
-  await capture('start-cycle');
-  await press(/^Start Delicates.*, ends/);
-  await capture('started');
-  await press(/^Details of .* no 03/);
-  await capture('machine-detail');
+  await pressControl(/^Move to dryer/);
+  await captureState('move-to-dryer');
+  await pressControl('Close');
+  await pressControl(/no 09, idle/);
+  await captureState('start-cycle');
+  await pressControl(/^Start Delicates.*, ends/);
+  await captureState('started');
+  await pressControl(/^Details of .* no 03/);
+  await captureState('machine-detail');
   await page.goto('/history');
   await page.getByText('Today').waitFor();
-  await capture('history');
+  await captureState('history');
 };
 
 export const SCENARIOS: Record<string, Scenario> = {
-  'first-use': playFirstUse,
-  dashboard: playDashboard,
-  machines: playMachines,
-  runs: playRuns,
-  history: playHistory,
-  settings: playSettings,
-  premium: playPremium,
-  'long-names': playLongNames,
+  'first-use': runFirstUseScenario,
+  dashboard: runDashboardScenario,
+  machines: runMachinesScenario,
+  runs: runRunsScenario,
+  history: runHistoryScenario,
+  settings: runSettingsScenario,
+  premium: runPremiumScenario,
+  'long-names': runLongNamesScenario,
 };

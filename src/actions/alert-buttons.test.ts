@@ -1,4 +1,3 @@
-import { applyAlertAction, extendRun } from './run-actions';
 import {
   advanceMinutes,
   createTestApp,
@@ -7,6 +6,7 @@ import {
   startTestRun,
 } from '../../test/test-app';
 import { getRun } from '../db/run-queries';
+import { applyAlertAction, extendRun } from './run-actions';
 
 /** The early alert comes after 80 minutes, the finish alert after 90 and a reminder after 105. */
 async function arrangeAlert(elapsedMin) {

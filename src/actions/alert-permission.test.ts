@@ -1,6 +1,3 @@
-import { sendTestAlert } from './alert-permission';
-import { updatePreferences } from './settings-actions';
-import { updateStore } from './store';
 import {
   createTestApp,
   createTestMachine,
@@ -9,6 +6,9 @@ import {
   startTestRun,
 } from '../../test/test-app';
 import { getOpenRuns } from '../db/run-queries';
+import { sendTestAlert } from './alert-permission';
+import { updatePreferences } from './settings-actions';
+import { updateStore } from './store';
 
 test('there is no permission prompt before the first start', async () => {
   const app = await relaunchTestApp(await createTestApp({ permission: 'askable' }));

@@ -1,7 +1,7 @@
+import { getSettings } from '../db/settings-queries';
 import type { AppContext } from './app-context';
 import { reconcileAlerts } from './reconcile-alerts';
 import { updateStore } from './store';
-import { getSettings } from '../db/settings-queries';
 
 /**
  * Shows the system prompt if the system still allows it. Never rejects. The prompt can stay open

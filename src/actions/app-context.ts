@@ -1,12 +1,14 @@
 import pLimit, { type LimitFunction } from 'p-limit';
 
-import { type Store, createStore } from './store';
 import type { Database } from '../db/database';
 import { migrateDatabase } from '../db/migrate-database';
 import type { AlertStatus } from '../domain/alert-status';
 import type { LocalTime } from '../domain/time-zone';
 import type { Clock } from '../services/clock';
 import type { Services } from '../services/services';
+import { type Store, createStore } from './store';
+
+type PurchaseStatus = 'none' | 'inProgress' | 'awaitingApproval';
 
 /** The services and the in-memory state of one launch. Every action takes it first. */
 export interface AppContext extends Services {
@@ -16,6 +18,8 @@ export interface AppContext extends Services {
   /** The time that the screens show. Actions read the clock itself. */
   time: Store<LocalTime>;
   alertStatus: Store<AlertStatus>;
+  /** A purchase outlives the Premium screen. */
+  purchaseStatus: Store<PurchaseStatus>;
   /** Each queue runs one reconcile pass at a time. */
   alertQueue: LimitFunction;
   liveActivityQueue: LimitFunction;
@@ -35,6 +39,7 @@ export async function createAppContext(services: Services): Promise<AppContext> 
       isRequestingPermission: false,
       hasFailure: false,
     }),
+    purchaseStatus: createStore<PurchaseStatus>('none'),
     alertQueue: pLimit(1),
     liveActivityQueue: pLimit(1),
   };

@@ -1,7 +1,7 @@
-import { type AppContext, refreshTime } from './app-context';
-import { reconcileSystem } from './reconcile';
 import { getOpenRuns, saveRun } from '../db/run-queries';
 import { isDue, toFinished } from '../domain/run';
+import { type AppContext, refreshTime } from './app-context';
+import { reconcileSystem } from './reconcile';
 
 /**
  * The only write path: one synchronous transaction, after which the screens and the OS are updated.

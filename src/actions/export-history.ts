@@ -1,7 +1,7 @@
-import type { AppContext } from './app-context';
 import { getAllRuns } from '../db/history-queries';
 import { formatHistoryCsv } from '../domain/history-csv';
 import { getWallClock } from '../domain/time-zone';
+import type { AppContext } from './app-context';
 
 export async function exportHistory(app: AppContext): Promise<void> {
   const { timeZone } = app.clock.getTimeSettings();

@@ -1,6 +1,3 @@
-import { deleteMachine, editMachine, reorderMachines } from './machine-actions';
-import { stopRun } from './run-actions';
-import { startRun } from './start-run';
 import {
   COTTON,
   advanceMinutes,
@@ -14,6 +11,9 @@ import {
 import { getMachines } from '../db/machine-queries';
 import { getPresetCount } from '../db/preset-queries';
 import { getRun } from '../db/run-queries';
+import { deleteMachine, editMachine, reorderMachines } from './machine-actions';
+import { stopRun } from './run-actions';
+import { startRun } from './start-run';
 
 function getMachineNames(app) {
   return getMachines(app.database).map((machine) => machine.name);

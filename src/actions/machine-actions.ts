@@ -1,5 +1,3 @@
-import type { AppContext } from './app-context';
-import { commitWrite } from './commit';
 import { getMachines, insertMachine, updateMachine } from '../db/machine-queries';
 import { deletePresetRow, getPresets } from '../db/preset-queries';
 import { getOpenRun, saveRun } from '../db/run-queries';
@@ -7,6 +5,8 @@ import { toUtcString } from '../domain/instant';
 import type { Machine, MachineInput } from '../domain/machine';
 import { toUnloadedAtUnknownTime } from '../domain/run';
 import { getNextSortOrder } from '../domain/sort-order';
+import type { AppContext } from './app-context';
+import { commitWrite } from './commit';
 
 export function createMachine(app: AppContext, input: MachineInput): Machine {
   return commitWrite(app, (nowMs) => {

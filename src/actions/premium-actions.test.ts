@@ -1,8 +1,8 @@
-import { loadProducts, purchasePremium, refreshPremium, restorePremium } from './premium-actions';
-import { updateStore } from './store';
 import { advanceMinutes, createTestApp, grantPremium, relaunchTestApp } from '../../test/test-app';
 import { getSettings } from '../db/settings-queries';
 import { isPremium } from '../domain/premium';
+import { loadProducts, purchasePremium, refreshPremium, restorePremium } from './premium-actions';
+import { updateStore } from './store';
 
 const DAY_MIN = 24 * 60;
 const PRODUCT_ID = 'premium_yearly';

@@ -1,10 +1,10 @@
 import pTimeout from 'p-timeout';
 
-import type { AppContext } from './app-context';
-import { commitWrite } from './commit';
 import { getSettings, updateSettings } from '../db/settings-queries';
 import { SECOND_MS, toUtcString } from '../domain/instant';
 import type { Product, PurchaseOutcome } from '../services/purchase-service';
+import type { AppContext } from './app-context';
+import { commitWrite } from './commit';
 
 const STORE_TIMEOUT = { milliseconds: 10 * SECOND_MS };
 
@@ -33,7 +33,9 @@ export async function purchasePremium(
   app: AppContext,
   productId: string,
 ): Promise<PurchaseOutcome | 'storeUnavailable'> {
+  app.purchaseStatus.set('inProgress');
   const outcome = await callStore(app, app.purchases.purchase(productId));
+  app.purchaseStatus.set(outcome === 'pending' ? 'awaitingApproval' : 'none');
   if (outcome === 'purchased') {
     saveEntitlement(app, true);
   }

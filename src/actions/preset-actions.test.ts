@@ -1,7 +1,3 @@
-import { deleteMachine } from './machine-actions';
-import { refreshPremium } from './premium-actions';
-import { createPreset, deletePreset, editPreset, reorderPresets } from './preset-actions';
-import { updateStore } from './store';
 import {
   COTTON,
   advanceMinutes,
@@ -14,6 +10,10 @@ import {
 } from '../../test/test-app';
 import { getPreset, getPresetCount, getPresets } from '../db/preset-queries';
 import { getRun } from '../db/run-queries';
+import { deleteMachine } from './machine-actions';
+import { refreshPremium } from './premium-actions';
+import { createPreset, deletePreset, editPreset, reorderPresets } from './preset-actions';
+import { updateStore } from './store';
 
 const WOOL = { name: 'Wool', durationSec: 2400, earlyAlertMin: 5, soundId: 'harp' };
 

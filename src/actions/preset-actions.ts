@@ -1,5 +1,3 @@
-import type { AppContext } from './app-context';
-import { commitWrite } from './commit';
 import { getMachine } from '../db/machine-queries';
 import {
   deletePresetRow,
@@ -13,6 +11,8 @@ import { type Cycle, type CyclePreset, assertValidCycle } from '../domain/cycle'
 import { toUtcString } from '../domain/instant';
 import { canCreatePreset } from '../domain/premium';
 import { getNextSortOrder } from '../domain/sort-order';
+import type { AppContext } from './app-context';
+import { commitWrite } from './commit';
 
 export type CreatePresetResult =
   { outcome: 'created'; preset: CyclePreset } | { outcome: 'presetLimitReached' };

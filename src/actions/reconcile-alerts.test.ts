@@ -1,7 +1,3 @@
-import { finishDueRuns } from './commit';
-import { reconcileAlerts } from './reconcile-alerts';
-import { deleteRun, stopRun, unloadRun } from './run-actions';
-import { updatePreferences } from './settings-actions';
 import { createFaultyNotifications } from '../../test/reliability/faulty-notifications';
 import {
   advanceMinutes,
@@ -14,6 +10,10 @@ import {
   startTestRun,
 } from '../../test/test-app';
 import { MINUTE_MS } from '../domain/instant';
+import { finishDueRuns } from './commit';
+import { reconcileAlerts } from './reconcile-alerts';
+import { deleteRun, stopRun, unloadRun } from './run-actions';
+import { updatePreferences } from './settings-actions';
 
 const COTTON_SCHEDULE = ['finish 13:35:00', 'reminder 13:50:00', 'reminder 14:35:00'];
 

@@ -1,8 +1,8 @@
-import type { AppContext } from './app-context';
-import { updateStore } from './store';
 import { getOpenRuns } from '../db/run-queries';
 import { getSettings } from '../db/settings-queries';
 import { getAlertPlan } from '../domain/alert-plan';
+import type { AppContext } from './app-context';
+import { updateStore } from './store';
 
 /** Resolves to the result of `call`, or to undefined after recording its failure. */
 type TryCall = <Result>(call: Promise<Result>) => Promise<Result | undefined>;

@@ -1,9 +1,3 @@
-import { editMachine } from './machine-actions';
-import { reconcileLiveActivities } from './reconcile-live-activities';
-import { resumeApp } from './resume-app';
-import { extendRun, finishRunNow, setTimeLeft, stopRun, unloadRun } from './run-actions';
-import { undoRunChanges } from './run-change';
-import { updateStore } from './store';
 import {
   advanceMinutes,
   createTestApp,
@@ -15,6 +9,12 @@ import {
 } from '../../test/test-app';
 import { START_UTC } from '../../test/test-services';
 import { MINUTE_MS } from '../domain/instant';
+import { editMachine } from './machine-actions';
+import { reconcileLiveActivities } from './reconcile-live-activities';
+import { resumeApp } from './resume-app';
+import { extendRun, finishRunNow, setTimeLeft, stopRun, unloadRun } from './run-actions';
+import { undoRunChanges } from './run-change';
+import { updateStore } from './store';
 
 function getInstantMs(minutesAfterStart) {
   return Date.parse(START_UTC) + minutesAfterStart * MINUTE_MS;

@@ -1,7 +1,7 @@
-import type { AppContext } from './app-context';
 import { getMachines } from '../db/machine-queries';
 import { getOpenRuns } from '../db/run-queries';
 import { getLiveActivityPlan } from '../domain/live-activity-plan';
+import type { AppContext } from './app-context';
 
 /**
  * Makes the Live Activities match the open runs. Never rejects: a failure is logged, and the next

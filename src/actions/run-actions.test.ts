@@ -1,5 +1,3 @@
-import { finishDueRuns } from './commit';
-import { deleteRun, extendRun, finishRunNow, setTimeLeft, stopRun, unloadRun } from './run-actions';
 import {
   COTTON,
   advanceMinutes,
@@ -9,6 +7,8 @@ import {
   startTestRun,
 } from '../../test/test-app';
 import { getRun } from '../db/run-queries';
+import { finishDueRuns } from './commit';
+import { deleteRun, extendRun, finishRunNow, setTimeLeft, stopRun, unloadRun } from './run-actions';
 
 /** The run starts at 12:05:00 UTC and ends at 13:35:00 UTC, 90 minutes later. */
 async function arrangeRun(elapsedMin, cycle = { earlyAlertMin: 10 }) {

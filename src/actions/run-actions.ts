@@ -1,6 +1,3 @@
-import type { AppContext } from './app-context';
-import { commitWrite } from './commit';
-import type { RunResult } from './run-change';
 import { deleteRunRow, getRun, saveRun } from '../db/run-queries';
 import type { AlertAction, AlertPayload } from '../domain/alert';
 import {
@@ -11,6 +8,9 @@ import {
   toRescheduled,
   toUnloaded,
 } from '../domain/run';
+import type { AppContext } from './app-context';
+import { commitWrite } from './commit';
+import type { RunResult } from './run-change';
 
 type Transition = (run: Run, nowMs: number) => Run | null;
 

@@ -1,9 +1,3 @@
-import { finishDueRuns } from './commit';
-import { deleteMachine, editMachine } from './machine-actions';
-import { deletePreset } from './preset-actions';
-import { deleteRun, finishRunNow, stopRun, unloadRun } from './run-actions';
-import { undoRunChanges } from './run-change';
-import { startRun } from './start-run';
 import {
   COTTON,
   advanceMinutes,
@@ -15,6 +9,12 @@ import {
 } from '../../test/test-app';
 import { getAllRuns } from '../db/history-queries';
 import { getOpenRun, getRun } from '../db/run-queries';
+import { finishDueRuns } from './commit';
+import { deleteMachine, editMachine } from './machine-actions';
+import { deletePreset } from './preset-actions';
+import { deleteRun, finishRunNow, stopRun, unloadRun } from './run-actions';
+import { undoRunChanges } from './run-change';
+import { startRun } from './start-run';
 
 /** The run ends after 90 minutes. */
 async function arrangeRun(elapsedMin) {

@@ -1,10 +1,10 @@
-import type { AppContext } from './app-context';
-import { commitWrite } from './commit';
 import type { Database } from '../db/database';
 import { getMachine } from '../db/machine-queries';
 import { getPreset } from '../db/preset-queries';
 import { deleteRunRow, getOpenRun, getRun, saveRun } from '../db/run-queries';
 import { type Run, isDue, isOpen, toFinished } from '../domain/run';
+import type { AppContext } from './app-context';
+import { commitWrite } from './commit';
 
 /** One row before and after an action. Null means that the row does not exist. */
 export interface RunChange {

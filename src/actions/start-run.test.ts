@@ -1,4 +1,3 @@
-import { startRun } from './start-run';
 import {
   COTTON,
   advanceMinutes,
@@ -9,6 +8,7 @@ import {
   startTestRun,
 } from '../../test/test-app';
 import { getOpenRun, getOpenRuns, getRun } from '../db/run-queries';
+import { startRun } from './start-run';
 
 function createRequest(machine, overrides = {}) {
   return { machineId: machine.id, cycle: COTTON, presetId: null, ...overrides };

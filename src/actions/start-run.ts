@@ -1,11 +1,11 @@
-import { requestAlertPermission } from './alert-permission';
-import type { AppContext } from './app-context';
-import { commitWrite } from './commit';
-import { type RunChange, type RunResult, applyRunChanges } from './run-change';
 import { getMachine } from '../db/machine-queries';
 import { getOpenRun, getRun } from '../db/run-queries';
 import type { Cycle } from '../domain/cycle';
 import { createRun, toUnloaded, toUnloadedAtUnknownTime } from '../domain/run';
+import { requestAlertPermission } from './alert-permission';
+import type { AppContext } from './app-context';
+import { commitWrite } from './commit';
+import { type RunChange, type RunResult, applyRunChanges } from './run-change';
 
 export interface StartRequest {
   machineId: string;

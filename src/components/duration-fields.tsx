@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { DraftField } from './draft-field';
 import { type DurationDraft, toDurationDraft, toDurationSec } from '../domain/cycle-draft';
 import { Chip } from '../ui/chip';
 import { FieldError } from '../ui/text-field';
 import { SPACING } from '../ui/theme';
+import { DraftField } from './draft-field';
 
 const COMMON_DURATIONS = [
   { label: '30 min', durationSec: 30 * 60 },

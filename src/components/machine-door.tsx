@@ -2,10 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DrumContents } from './drum-contents';
 import type { Machine } from '../domain/machine';
 import type { RunStatus } from '../domain/run';
 import { ON_SWATCH_COLOR, RADIUS, applyOpacity } from '../ui/theme';
+import { DrumContents } from './drum-contents';
 
 interface MachineDoorProps {
   machine: Pick<Machine, 'color' | 'machineType'>;

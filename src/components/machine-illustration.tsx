@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MachineDoor } from './machine-door';
 import { MACHINE_COLORS } from '../domain/machine';
 import type { RunStatus } from '../domain/run';
 import { ColorDot } from '../ui/color-dot';
 import { RADIUS, SPACING, useTheme } from '../ui/theme';
+import { MachineDoor } from './machine-door';
 
 const WASHER = { color: MACHINE_COLORS[0].hex, machineType: 'washer' } as const;
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MachineDoor } from './machine-door';
-import { TimeText } from './time-text';
 import { formatTimeAgo } from '../domain/duration-format';
 import type { Machine } from '../domain/machine';
 import { type Run, getEndMs } from '../domain/run';
 import { Text } from '../ui/text';
 import { SPACING } from '../ui/theme';
+import { MachineDoor } from './machine-door';
+import { TimeText } from './time-text';
 
 interface MachineSummaryProps {
   machine: Machine;

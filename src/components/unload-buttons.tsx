@@ -1,16 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { getFreeDryers } from '../db/dashboard-queries';
 import type { RunWithMachine } from '../db/run-queries';
-import { useDatabaseQuery } from '../hooks/use-database-query';
 import { useRunActions } from '../hooks/use-run-actions';
 import { Button, ButtonRow } from '../ui/button';
 
+interface UnloadButtonsProps extends RunWithMachine {
+  hasFreeDryer: boolean;
+}
+
 /** "Mark unloaded" for a finished run, and "Move to dryer" for a wash while a dryer is free. */
-export function UnloadButtons({ run, machine }: RunWithMachine): ReactNode {
+export function UnloadButtons({ run, machine, hasFreeDryer }: UnloadButtonsProps): ReactNode {
   const { unloadRun } = useRunActions();
-  const freeDryers = useDatabaseQuery(getFreeDryers);
   return (
     <ButtonRow>
       <Button
@@ -19,7 +20,7 @@ export function UnloadButtons({ run, machine }: RunWithMachine): ReactNode {
         variant="success"
         onPress={() => unloadRun(run.id)}
       />
-      {machine.machineType === 'washer' && freeDryers.length > 0 && (
+      {machine.machineType === 'washer' && hasFreeDryer && (
         <Button
           label="Move to dryer"
           spokenLabel={`Move to dryer, ${machine.name}`}

@@ -1,12 +1,12 @@
 import { and, eq, sql } from 'drizzle-orm';
 
+import type { CyclePreset } from '../domain/cycle';
+import type { Machine } from '../domain/machine';
+import type { Run } from '../domain/run';
 import { type Database, cacheStatement } from './database';
 import { IS_ACTIVE_MACHINE, getMachine } from './machine-queries';
 import { getOpenRun, getRunWithMachine } from './run-queries';
 import { IS_OPEN_RUN, cyclePresets, machines, runs } from './schema';
-import type { CyclePreset } from '../domain/cycle';
-import type { Machine } from '../domain/machine';
-import type { Run } from '../domain/run';
 
 export interface MachineState {
   machine: Machine;

@@ -1,4 +1,3 @@
-import { getHistoryMachines, getHistoryPage } from './history-queries';
 import {
   advanceMinutes,
   createTestApp,
@@ -7,6 +6,7 @@ import {
 } from '../../test/test-app';
 import { deleteMachine } from '../actions/machine-actions';
 import { deleteRun, stopRun } from '../actions/run-actions';
+import { getHistoryMachines, getHistoryPage } from './history-queries';
 
 /** Starts A, then B and C in the same second, then D. All but B are on `machine`; D is running. */
 async function arrangeHistory() {

@@ -1,10 +1,10 @@
 import { type SQL, and, desc, eq, exists, or, sql } from 'drizzle-orm';
 
+import type { Machine } from '../domain/machine';
+import type { Run } from '../domain/run';
 import { type Database, cacheStatement } from './database';
 import { IS_ACTIVE_MACHINE } from './machine-queries';
 import { machines, runs } from './schema';
-import type { Machine } from '../domain/machine';
-import type { Run } from '../domain/run';
 
 export interface HistoryEntry {
   run: Run;

@@ -1,8 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
 
+import type { Machine } from '../domain/machine';
 import { type Database, cacheStatement } from './database';
 import { machines } from './schema';
-import type { Machine } from '../domain/machine';
 
 export const IS_ACTIVE_MACHINE = eq(machines.archived, false);
 

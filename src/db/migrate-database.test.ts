@@ -1,9 +1,9 @@
 import initSqlJs from 'sql.js';
 
-import { getRun } from './run-queries';
 import initialDump from '../../test/fixtures/initial-database.sql';
 import { createTestApp, getSchedule, relaunchTestApp } from '../../test/test-app';
 import { deletePreset } from '../actions/preset-actions';
+import { getRun } from './run-queries';
 
 /** Opens the stored database twice: as it is, and through the app, which migrates it. */
 async function arrangeUpgrade() {

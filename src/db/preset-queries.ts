@@ -1,9 +1,9 @@
 import { and, count, eq, ne, sql } from 'drizzle-orm';
 
-import { type Database, cacheStatement } from './database';
-import { cyclePresets, machines } from './schema';
 import type { CyclePreset } from '../domain/cycle';
 import type { Machine } from '../domain/machine';
+import { type Database, cacheStatement } from './database';
+import { cyclePresets, machines } from './schema';
 
 export interface SharedPreset {
   preset: CyclePreset;

@@ -1,8 +1,8 @@
+import { createTestApp } from '../../test/test-app';
+import { START_UTC } from '../../test/test-services';
 import { getMachineStates } from './dashboard-queries';
 import { getHistoryMachines, getHistoryPage } from './history-queries';
 import { getOpenRun, getOpenRuns } from './run-queries';
-import { createTestApp } from '../../test/test-app';
-import { START_UTC } from '../../test/test-services';
 
 const CURSOR = { run: { startedAtUtc: START_UTC }, rowId: 5000 };
 

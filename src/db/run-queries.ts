@@ -1,9 +1,9 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import { type Database, cacheStatement } from './database';
-import { IS_OPEN_RUN, machines, runs } from './schema';
 import type { Machine } from '../domain/machine';
 import { type Run, isOpen } from '../domain/run';
+import { type Database, cacheStatement } from './database';
+import { IS_OPEN_RUN, machines, runs } from './schema';
 
 export interface RunWithMachine {
   run: Run;

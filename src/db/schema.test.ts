@@ -1,7 +1,7 @@
+import { createTestApp, startTestRun } from '../../test/test-app';
 import { saveRun } from './run-queries';
 import { settings } from './schema';
 import { getSettings } from './settings-queries';
-import { createTestApp, startTestRun } from '../../test/test-app';
 
 test.each(['running', 'finished'])(
   'a machine with a running run refuses a second run with status=%s',

@@ -1,6 +1,6 @@
+import type { Settings } from '../domain/settings';
 import { type Database, cacheStatement } from './database';
 import { settings } from './schema';
-import type { Settings } from '../domain/settings';
 
 const selectSettings = cacheStatement((database) => database.select().from(settings).prepare());
 

@@ -1,4 +1,3 @@
-import { getStatistics } from './statistics-queries';
 import {
   advanceMinutes,
   createTestApp,
@@ -8,6 +7,7 @@ import {
 import { finishDueRuns } from '../actions/commit';
 import { deleteMachine } from '../actions/machine-actions';
 import { finishRunNow, stopRun, unloadRun } from '../actions/run-actions';
+import { getStatistics } from './statistics-queries';
 
 function getCurrentStatistics(app) {
   finishDueRuns(app);

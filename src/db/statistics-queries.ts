@@ -1,10 +1,10 @@
 import { type SQL, type SQLWrapper, and, count, eq, gte, inArray, lt, sql } from 'drizzle-orm';
 
-import { type Database, cacheStatement } from './database';
-import { machines, runs } from './schema';
 import { toUtcString } from '../domain/instant';
 import { type Statistics, type Week, getRecentWeeks } from '../domain/statistics';
 import type { LocalTime } from '../domain/time-zone';
+import { type Database, cacheStatement } from './database';
+import { machines, runs } from './schema';
 
 /** Null if either instant is null. Never negative, although a clock change can invert the two. */
 function getElapsedSec(startUtc: SQLWrapper, endUtc: SQLWrapper): SQL {

@@ -2,8 +2,8 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
 
-import { logError } from './log-error';
 import type { AppearanceService } from '../services/services';
+import { logError } from './log-error';
 
 /** Call it before the first render: it keeps the splash screen until `hideSplashScreen`. */
 export function createAppearanceService(): AppearanceService {

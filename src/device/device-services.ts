@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
+import type { Services } from '../services/services';
 import { createAppearanceService } from './appearance';
 import { clock } from './clock';
 import { openDatabase } from './database';
@@ -12,7 +13,6 @@ import { purchases } from './purchases';
 import { screenReader } from './screen-reader';
 import { sharing } from './sharing';
 import { createSoundService } from './sounds';
-import type { Services } from '../services/services';
 
 /** Call it once, before the first render: it holds the splash screen and handles notifications. */
 export function createDeviceServices(): Services {

@@ -2,9 +2,9 @@ import { createURL } from 'expo-linking';
 import { Storage } from 'expo-sqlite/kv-store';
 import { type LiveActivity, createLiveActivity } from 'expo-widgets';
 
-import { RunActivity } from './run-activity';
 import type { LiveActivityContent, LiveActivityRecord } from '../domain/live-activity-plan';
 import type { LiveActivityService } from '../services/live-activity-service';
+import { RunActivity } from './run-activity';
 
 const RECORDS_KEY = 'liveActivityRecords';
 /** The first means disabled in Settings. The second wraps the errors of `Activity.request`. */

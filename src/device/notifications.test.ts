@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
-import { createNotificationService, playSystemSound } from './notifications';
 import { TEST_ALERT } from '../domain/alert';
+import { createNotificationService, playSystemSound } from './notifications';
 
 jest.mock('expo-notifications', () => jest.requireActual('../../test/expo-notifications-mock'));
 

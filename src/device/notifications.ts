@@ -16,6 +16,9 @@ import {
 } from 'expo-notifications';
 import { Linking } from 'react-native';
 
+import { type Alert, type AlertChannel, TEST_ALERT } from '../domain/alert';
+import type { NotificationPermission } from '../domain/alert-status';
+import type { NotificationService } from '../services/notification-service';
 import { logError } from './log-error';
 import {
   createChannels,
@@ -24,9 +27,6 @@ import {
   getSoundFileName,
 } from './notification-channels';
 import { createCategories, subscribeToResponses } from './notification-responses';
-import { type Alert, type AlertChannel, TEST_ALERT } from '../domain/alert';
-import type { NotificationPermission } from '../domain/alert-status';
-import type { NotificationService } from '../services/notification-service';
 
 const SYSTEM_SOUND_PREVIEW_ID = 'system-sound-preview';
 

@@ -1,8 +1,8 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
-import { playSystemSound } from './notifications';
 import type { SoundId } from '../domain/sound';
 import type { SoundService } from '../services/services';
+import { playSystemSound } from './notifications';
 
 const SOUND_ASSETS: Record<Exclude<SoundId, 'system'>, number> = {
   chime: require('../../assets/sounds/chime.wav'),

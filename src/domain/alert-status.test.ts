@@ -1,5 +1,5 @@
-import { getAlertProblem } from './alert-status';
 import { buildRun } from '../../test/domain-builders';
+import { getAlertProblem } from './alert-status';
 
 function getProblem({
   status = 'granted',

@@ -1,3 +1,4 @@
+import { COTTON } from '../../test/test-app';
 import {
   createCycleDraft,
   toCycle,
@@ -5,7 +6,6 @@ import {
   validateCycleDraft,
   validateTimeLeftDraft,
 } from './cycle-draft';
-import { COTTON } from '../../test/test-app';
 
 function buildDraft(overrides) {
   return { ...toCycleDraft(COTTON), ...overrides };

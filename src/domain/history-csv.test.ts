@@ -1,7 +1,7 @@
 import { parse } from 'papaparse';
 
-import { formatHistoryCsv } from './history-csv';
 import { buildRun } from '../../test/domain-builders';
+import { formatHistoryCsv } from './history-csv';
 
 function exportAndParse(overrides) {
   const content = formatHistoryCsv([buildRun(overrides)], 'Europe/Berlin');

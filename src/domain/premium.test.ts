@@ -1,7 +1,7 @@
-import { HOUR_MS } from './instant';
-import { isPremium } from './premium';
 import { START_MS } from '../../test/domain-builders';
 import { START_UTC } from '../../test/test-services';
+import { HOUR_MS } from './instant';
+import { isPremium } from './premium';
 
 const SEVEN_DAYS_MS = 7 * 24 * HOUR_MS;
 

@@ -1,11 +1,11 @@
+import { buildLocalTime, buildRun } from '../../test/domain-builders';
+import { BERLIN, START_UTC } from '../../test/test-services';
 import {
   formatDashboardSummary,
   formatRunTimes,
   formatSpokenMachine,
   formatStartZone,
 } from './run-format';
-import { buildLocalTime, buildRun } from '../../test/domain-builders';
-import { BERLIN, START_UTC } from '../../test/test-services';
 
 const RUNNING = buildRun();
 const RUNNING_LONGER = buildRun({ plannedEndUtc: '2027-01-11T15:00:00.000Z' });

@@ -1,6 +1,6 @@
+import { END_MS, START_MS, buildRun } from '../../test/domain-builders';
 import { HOUR_MS } from './instant';
 import { getProgress, getRemainingSec, isDue } from './run';
-import { END_MS, START_MS, buildRun } from '../../test/domain-builders';
 
 test.each([
   [-1, false],

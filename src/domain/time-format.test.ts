@@ -1,5 +1,5 @@
-import { formatDay, formatTimeAndDay } from './time-format';
 import { buildLocalTime } from '../../test/domain-builders';
+import { formatDay, formatTimeAndDay } from './time-format';
 
 test.each([
   ['2027-01-11T22:59:59Z', '23:59'],

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useApp } from './use-app';
-import { useErrorGuard } from './use-error-guard';
 import { applyAlertAction } from '../actions/run-actions';
 import { getRun } from '../db/run-queries';
 import type { AlertAction, AlertResponse } from '../domain/alert';
 import { formatNewEndMessage, formatUnloadedMessage } from '../domain/run-format';
 import { useSetSnackbar } from '../ui/snackbar-provider';
+import { useApp } from './use-app';
+import { useErrorGuard } from './use-error-guard';
 
 /** Handles taps on notifications and their buttons, including the one that launched the app. */
 export function useAlertResponses(isModalOpen: boolean): void {

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
-import { useAlertStatus } from './use-alert-status';
-import { useApp } from './use-app';
 import { reconcileAlerts } from '../actions/reconcile-alerts';
 import { SECOND_MS } from '../domain/instant';
+import { useAlertStatus } from './use-alert-status';
+import { useApp } from './use-app';
 
 const RETRY_INTERVAL_MS = 15 * SECOND_MS;
 

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
-import { useApp } from './use-app';
 import type { AlertStatus } from '../domain/alert-status';
+import { useApp } from './use-app';
 
 export function useAlertStatus(): AlertStatus {
   const { alertStatus } = useApp();

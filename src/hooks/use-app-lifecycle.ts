@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useApp } from './use-app';
 import { refreshTime } from '../actions/app-context';
 import { resumeApp } from '../actions/resume-app';
 import { SECOND_MS } from '../domain/instant';
+import { useApp } from './use-app';
 
 /** Calls `resumeApp` at launch and on foreground, and runs the ticker while the app is visible. */
 export function useAppLifecycle(): void {

@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { useApp } from './use-app';
 import type { Database } from '../db/database';
+import { useApp } from './use-app';
 
 /**
  * Runs `query` during the first render, and again after each commit.

@@ -1,5 +1,9 @@
-import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { useNavigation, useRoute } from 'expo-router';
+import {
+  type NavigationAction,
+  StackActions,
+  usePreventRemove,
+} from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
 export interface DiscardGuard {
@@ -15,14 +19,18 @@ export interface DiscardGuard {
 
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
+  const route = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isCloseAllowed = useRef(false);
 
   usePreventRemove(hasChanges, ({ data }) => {
     if (isCloseAllowed.current) {
       navigation.dispatch(data.action);
-    } else {
+    } else if (navigation.isFocused()) {
       setBlockedAction(data.action);
+    } else {
+      // A screen that an alert opened over the form is closing both. Show the draft instead.
+      navigation.dispatch(StackActions.popTo(route.name, route.params));
     }
   });
 

@@ -7,9 +7,9 @@ import {
   useForm,
 } from 'react-hook-form';
 
+import type { DraftErrors } from '../domain/draft';
 import { useApp } from './use-app';
 import { useErrorGuard } from './use-error-guard';
-import type { DraftErrors } from '../domain/draft';
 
 interface DraftForm<Draft extends FieldValues> {
   form: UseFormReturn<Draft>;

@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 
-import { useApp } from './use-app';
-import { useDatabaseQuery } from './use-database-query';
-import { useErrorGuard } from './use-error-guard';
-import { useTime } from './use-time';
 import { finishDueRuns } from '../actions/commit';
 import { getOpenRuns } from '../db/run-queries';
 import { formatFinishTitle } from '../domain/alert';
 import { SECOND_MS } from '../domain/instant';
 import { isDue } from '../domain/run';
+import { useApp } from './use-app';
+import { useDatabaseQuery } from './use-database-query';
+import { useErrorGuard } from './use-error-guard';
+import { useTime } from './use-time';
 
 const RETRY_INTERVAL_MS = 30 * SECOND_MS;
 

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
-import { useApp } from './use-app';
 import { useSetSnackbar } from '../ui/snackbar-provider';
+import { useApp } from './use-app';
 
 const WRITE_FAILED_MESSAGE =
   'Couldn’t save that. Check that your phone has free storage, then try again.';

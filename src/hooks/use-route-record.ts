@@ -1,8 +1,8 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { useDatabaseQuery } from './use-database-query';
 import type { Database } from '../db/database';
+import { useDatabaseQuery } from './use-database-query';
 
 export function openDashboard(): void {
   router.dismissTo('/');

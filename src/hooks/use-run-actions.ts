@@ -1,11 +1,19 @@
-import { useApp } from './use-app';
-import { useErrorGuard } from './use-error-guard';
-import { deleteRun, extendRun, finishRunNow, stopRun, unloadRun } from '../actions/run-actions';
+import {
+  deleteRun,
+  extendRun,
+  finishRunNow,
+  setTimeLeft,
+  stopRun,
+  unloadRun,
+} from '../actions/run-actions';
 import { type RunChange, type RunResult, undoRunChanges } from '../actions/run-change';
 import { type StartRequest, startRun } from '../actions/start-run';
 import type { Run } from '../domain/run';
 import { formatNewEndMessage, formatUnloadedMessage } from '../domain/run-format';
+import type { LocalTime } from '../domain/time-zone';
 import { useSetSnackbar } from '../ui/snackbar-provider';
+import { useApp } from './use-app';
+import { useErrorGuard } from './use-error-guard';
 
 export interface RunActions {
   startRun(request: StartRequest): void;
@@ -13,10 +21,11 @@ export interface RunActions {
   finishRunNow(runId: string): void;
   unloadRun(runId: string): void;
   extendRun(runId: string): void;
+  setTimeLeft(runId: string, remainingSec: number, onApplied: () => void): void;
   deleteRun(runId: string): void;
 }
 
-/** The run actions as the screens offer them: with a confirmation, and Undo where it applies. */
+/** The run actions as the screens offer them: each shows a message with Undo. */
 export function useRunActions(): RunActions {
   const app = useApp();
   const setSnackbar = useSetSnackbar();
@@ -31,14 +40,19 @@ export function useRunActions(): RunActions {
   }
 
   // A refusal needs no message: it means a double tap, or a state that the screen now shows.
-  function applyWithUndo(action: () => RunResult, formatMessage: (run: Run) => string): void {
+  function applyWithUndo(
+    action: () => RunResult,
+    formatMessage: (run: Run, time: LocalTime) => string,
+    onApplied?: () => void,
+  ): void {
     void guardErrors(() => {
       const result = action();
       if (result.outcome === 'applied') {
         setSnackbar({
-          text: formatMessage(result.run),
+          text: formatMessage(result.run, app.time.get()),
           action: { label: 'Undo', onPress: () => undoChanges(result.changes) },
         });
+        onApplied?.();
       }
     });
   }
@@ -65,12 +79,8 @@ export function useRunActions(): RunActions {
         () => deleteRun(app, runId),
         () => 'Record deleted',
       ),
-    extendRun: (runId) =>
-      void guardErrors(() => {
-        const result = extendRun(app, runId);
-        if (result.outcome === 'applied') {
-          setSnackbar({ text: formatNewEndMessage(result.run, app.time.get()) });
-        }
-      }),
+    extendRun: (runId) => applyWithUndo(() => extendRun(app, runId), formatNewEndMessage),
+    setTimeLeft: (runId, remainingSec, onApplied) =>
+      applyWithUndo(() => setTimeLeft(app, runId, remainingSec), formatNewEndMessage, onApplied),
   };
 }

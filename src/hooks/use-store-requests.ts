@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 
-import { useApp } from './use-app';
-import { useErrorGuard } from './use-error-guard';
 import { purchasePremium, restorePremium } from '../actions/premium-actions';
 import { useSetSnackbar } from '../ui/snackbar-provider';
+import { useApp } from './use-app';
+import { useErrorGuard } from './use-error-guard';
 
 export const STORE_MESSAGES = {
   purchased: 'Premium is active. Thank you!',
@@ -15,47 +15,40 @@ export const STORE_MESSAGES = {
   storeUnavailable: 'Store unavailable, try later',
 };
 
-type RequestType = 'purchase' | 'restore';
-
 interface StoreRequests {
-  activeRequest: RequestType | null;
+  isPurchasing: boolean;
   isAwaitingApproval: boolean;
-  purchaseProduct(productId: string): void;
-  restorePurchases(): void;
+  isRestoring: boolean;
+  purchaseProduct(productId: string): Promise<void>;
+  restorePurchases(): Promise<void>;
 }
 
-/** Sends one store request at a time, and shows its outcome on whichever screen is then open. */
+/** Shows the outcome of each store request on whichever screen is then open. */
 export function useStoreRequests(): StoreRequests {
   const app = useApp();
   const guardErrors = useErrorGuard();
   const setSnackbar = useSetSnackbar();
-  const [activeRequest, setActiveRequest] = useState<RequestType | null>(null);
+  const purchaseStatus = useSyncExternalStore(app.purchaseStatus.subscribe, app.purchaseStatus.get);
+  const [isRestoring, setIsRestoring] = useState(false);
 
-  const [isAwaitingApproval, setIsAwaitingApproval] = useState(false);
-
-  async function sendRequest(
-    type: RequestType,
-    request: () => Promise<keyof typeof STORE_MESSAGES>,
-  ): Promise<void> {
-    if (activeRequest !== null) {
-      return;
-    }
-    setActiveRequest(type);
-    await guardErrors(async () => {
-      const outcome = await request();
-      if (outcome === 'pending') {
-        setIsAwaitingApproval(true);
-      }
+  function showOutcome(request: Promise<keyof typeof STORE_MESSAGES>): Promise<void> {
+    return guardErrors(async () => {
+      const outcome = await request;
       setSnackbar({ text: STORE_MESSAGES[outcome], isError: outcome === 'storeUnavailable' });
     });
-    setActiveRequest(null);
   }
 
   return {
-    activeRequest,
-    isAwaitingApproval,
-    purchaseProduct: (productId) =>
-      void sendRequest('purchase', () => purchasePremium(app, productId)),
-    restorePurchases: () => void sendRequest('restore', () => restorePremium(app)),
+    isPurchasing: purchaseStatus === 'inProgress',
+    isAwaitingApproval: purchaseStatus === 'awaitingApproval',
+    isRestoring,
+    purchaseProduct: (productId) => showOutcome(purchasePremium(app, productId)),
+    async restorePurchases() {
+      if (!isRestoring) {
+        setIsRestoring(true);
+        await showOutcome(restorePremium(app));
+        setIsRestoring(false);
+      }
+    },
   };
 }

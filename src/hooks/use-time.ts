@@ -1,8 +1,8 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { useApp } from './use-app';
 import { MINUTE_MS } from '../domain/instant';
 import type { LocalTime } from '../domain/time-zone';
+import { useApp } from './use-app';
 
 /** Evaluates `select` on every tick, and renders only when its result changes. */
 export function useTime<Value extends string | number | boolean>(

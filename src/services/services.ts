@@ -1,10 +1,10 @@
+import type { Database } from '../db/database';
+import type { ThemePreference } from '../domain/settings';
+import type { SoundId } from '../domain/sound';
 import type { Clock } from './clock';
 import type { LiveActivityService } from './live-activity-service';
 import type { NotificationService } from './notification-service';
 import type { PurchaseService } from './purchase-service';
-import type { Database } from '../db/database';
-import type { ThemePreference } from '../domain/settings';
-import type { SoundId } from '../domain/sound';
 
 export interface HapticsService {
   playLightImpact(): void;

@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
   touchTarget: {
     minHeight: TOUCH_TARGET_SIZE,
     minWidth: TOUCH_TARGET_SIZE,
+    paddingVertical: SPACING.xs,
     justifyContent: 'center',
   },
   chip: {

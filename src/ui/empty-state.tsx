@@ -38,6 +38,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xl,
     padding: SPACING.lg,
   },
-  action: { minWidth: 192 },
+  action: { width: '100%', maxWidth: 240 },
   texts: { gap: SPACING.sm, maxWidth: 320, alignSelf: 'center' },
 });

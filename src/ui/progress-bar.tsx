@@ -10,12 +10,14 @@ export function ProgressBar({ progress, color }: { progress: number; color: stri
   const { colors } = useTheme();
   return (
     <View aria-hidden style={[styles.track, { backgroundColor: colors.border }]}>
-      <View style={[styles.fill, { width: `${progress * 100}%`, backgroundColor: color }]} />
+      {progress > 0 && (
+        <View style={[styles.fill, { width: `${progress * 100}%`, backgroundColor: color }]} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: RADIUS.round, overflow: 'hidden' },
+  track: { height: BAR_HEIGHT, borderRadius: RADIUS.round, overflow: 'hidden' },
   fill: { height: BAR_HEIGHT, minWidth: BAR_HEIGHT, borderRadius: RADIUS.round },
 });

@@ -2,7 +2,14 @@ import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
 import { updateStore } from '../../src/actions/store';
-import { openTab, press, renderApp, settle, skipMinutes, waitSeconds } from '../render-app';
+import {
+  openTab,
+  pressControl,
+  renderApp,
+  flushUpdates,
+  skipMinutes,
+  waitSeconds,
+} from '../render-app';
 import {
   advanceMinutes,
   createTestApp,
@@ -22,8 +29,8 @@ test('check 5: a 2-minute cycle warns after 1 minute and alerts after 2', async 
   });
   await renderApp(app);
 
-  await press('Washer, idle');
-  await press(/^Start Rinse, /);
+  await pressControl('Washer, idle');
+  await pressControl(/^Start Rinse, /);
 
   expect(screen.getByText('Running: Rinse')).toBeVisible();
   await waitSeconds(app, 58);
@@ -44,9 +51,9 @@ test('check 7: a stopped run is Cancelled in History and no alert fires', async 
   await startTestRun(app, { earlyAlertMin: 5 });
   await renderApp(app);
 
-  await press(/^Washer, running/);
-  await press('Stop early');
-  await settle(router.back);
+  await pressControl(/^Washer, running/);
+  await pressControl('Stop early');
+  await flushUpdates(router.back);
   await openTab('History');
   await skipMinutes(app, 24 * 60);
 
@@ -76,8 +83,8 @@ test('check 9: with permission denied, "Alerts are off" appears and the countdow
   createTestPreset(app, createTestMachine(app), { durationSec: 600 });
   await renderApp(app);
 
-  await press(/^Start Cotton/);
-  await settle(() => app.notifications.prompt.get()('denied'));
+  await pressControl(/^Start Cotton/);
+  await flushUpdates(() => app.notifications.prompt.get()('denied'));
   await waitSeconds(app, 5);
 
   expect(screen.getByText('Alerts are off')).toBeVisible();
@@ -91,11 +98,11 @@ test('check 10: an unloaded run is Unloaded in History and counts in Statistics'
   await advanceMinutes(app, 42);
   await renderApp(app);
 
-  await press('Mark unloaded');
+  await pressControl('Mark unloaded');
 
   await openTab('History');
   expect(screen.getByText('Unloaded')).toBeVisible();
-  await press('Statistics');
+  await pressControl('Statistics');
   expect(screen.getByText('12 min')).toBeVisible();
   expect(screen.getByText('average of 1 load')).toBeVisible();
 });

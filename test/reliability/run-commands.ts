@@ -1,7 +1,5 @@
 import * as fc from 'fast-check';
 
-import { TRANSITIONS, finishDueRuns, getOpenRun, truncateToSecond } from './model';
-import { CYCLE, INDEX, defineAction, selectElement } from './phone';
 import {
   applyAlertAction,
   deleteRun,
@@ -13,6 +11,8 @@ import {
 } from '../../src/actions/run-actions';
 import { undoRunChanges } from '../../src/actions/run-change';
 import { startRun } from '../../src/actions/start-run';
+import { TRANSITIONS, finishDueRuns, getOpenRun, truncateToSecond } from './model';
+import { CYCLE, INDEX, defineAction, selectElement } from './phone';
 
 function writeRuns(model, entries) {
   for (const [runId, run] of entries) {

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
+import { updateStore } from '../../src/actions/store';
 import { FAULTY_METHODS } from './faulty-notifications';
 import { getPendingKeys } from './invariants';
 import { MINUTE_MS } from './model';
 import { defineCommand, killApp, openApp } from './phone';
-import { updateStore } from '../../src/actions/store';
 
 /** Around the 2 s lead time, the alerts of the short cycles, the reminders, and days away. */
 const FORWARD_JUMPS_MS = [

@@ -2,11 +2,11 @@ import { screen } from 'expo-router/testing-library';
 
 import { updateStore } from '../../src/actions/store';
 import {
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
   setAppState,
-  settle,
+  flushUpdates,
   skipMinutes,
   waitSeconds,
 } from '../render-app';
@@ -35,7 +35,7 @@ async function renderRunningWasher(notificationState) {
 }
 
 async function answerPrompt(app, status) {
-  await settle(() => app.notifications.prompt.get()(status));
+  await flushUpdates(() => app.notifications.prompt.get()(status));
 }
 
 test('there is no prompt and no banner before the first start', async () => {
@@ -48,7 +48,7 @@ test('there is no prompt and no banner before the first start', async () => {
 test('there is no banner while the prompt is open', async () => {
   const app = await renderFreshInstall();
 
-  await press(/^Start Cotton/);
+  await pressControl(/^Start Cotton/);
 
   expect(app.notifications.prompt.get()).not.toBeNull();
   expect(screen.queryByText('Alerts are off')).toBeNull();
@@ -56,7 +56,7 @@ test('there is no banner while the prompt is open', async () => {
 
 test('a refusal that Android would ask about again keeps its banner after a restart', async () => {
   const app = await renderFreshInstall();
-  await press(/^Start Cotton/);
+  await pressControl(/^Start Cotton/);
   await answerPrompt(app, 'askable');
 
   await relaunchApp(app);
@@ -66,7 +66,7 @@ test('a refusal that Android would ask about again keeps its banner after a rest
 
 test('an early alert that passes while the prompt is open does not block the finish alert', async () => {
   const app = await renderFreshInstall();
-  await press(/^Start Cotton/);
+  await pressControl(/^Start Cotton/);
   await skipMinutes(app, 1.5);
 
   await answerPrompt(app, 'granted');
@@ -79,7 +79,7 @@ test('an early alert that passes while the prompt is open does not block the fin
 test('the banner opens the system settings', async () => {
   const app = await renderRunningWasher({ status: 'denied' });
 
-  await press('Open settings');
+  await pressControl('Open settings');
 
   expect(app.recordedCalls.systemSettingsOpenCount).toBe(1);
 });

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { deleteRun } from '../../src/actions/run-actions';
 import { getRun } from '../../src/db/run-queries';
-import { renderApp, settle } from '../render-app';
+import { renderApp, flushUpdates } from '../render-app';
 import { advanceMinutes, createTestApp, startTestRun } from '../test-app';
 
 /** Returns a run whose finish alert was delivered while the app was not running. */
@@ -19,7 +19,7 @@ test('a tap opens Run Detail', async () => {
   const { app, run, respond } = await arrangeFinishAlert();
   await renderApp(app, '/settings');
 
-  await settle(() => respond('open'));
+  await flushUpdates(() => respond('open'));
 
   expect(screen).toHavePathname(`/runs/${run.id}`);
 });
@@ -36,10 +36,10 @@ test('a tap opens Run Detail on a cold start', async () => {
 test('a tap that is reported twice opens one screen', async () => {
   const { app, respond } = await arrangeFinishAlert();
   await renderApp(app);
-  await settle(() => respond('open'));
-  await settle(() => respond('open'));
+  await flushUpdates(() => respond('open'));
+  await flushUpdates(() => respond('open'));
 
-  await settle(router.back);
+  await flushUpdates(router.back);
 
   expect(screen).toHavePathname('/');
 });
@@ -49,7 +49,7 @@ test('a tap for a deleted run opens the dashboard', async () => {
   deleteRun(app, run.id);
   await renderApp(app, '/settings');
 
-  await settle(() => respond('open'));
+  await flushUpdates(() => respond('open'));
 
   expect(screen).toHavePathname('/');
 });
@@ -59,7 +59,7 @@ test('a tap for a deleted run opens the dashboard from the detail of another run
   deleteRun(app, run.id);
   await renderApp(app, `/runs/${(await startTestRun(app)).id}`);
 
-  await settle(() => respond('open'));
+  await flushUpdates(() => respond('open'));
 
   expect(screen).toHavePathname('/');
 });
@@ -79,7 +79,7 @@ test('"Add 5 min" from a killed app applies once when it is reported twice', asy
   respond('extend');
   await renderApp(app);
 
-  await settle(() => respond('extend'));
+  await flushUpdates(() => respond('extend'));
 
   expect(screen.getByText('5:00')).toBeVisible();
   expect(screen.getByRole('alert')).toHaveTextContent('Washer now ends 14:40');
@@ -97,9 +97,9 @@ test('"Add 5 min" more than 30 minutes after the finish says why it did nothing'
 test('a tap replaces an open modal', async () => {
   const { app, respond } = await arrangeFinishAlert();
   await renderApp(app, '/premium');
-  await settle(() => respond('open'));
+  await flushUpdates(() => respond('open'));
 
-  await settle(router.back);
+  await flushUpdates(router.back);
 
   expect(screen).toHavePathname('/');
 });

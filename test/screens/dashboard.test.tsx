@@ -5,7 +5,7 @@ import {
   failWrites,
   openTab,
   performAccessibilityAction,
-  press,
+  pressControl,
   relaunchApp,
   renderApp,
   skipMinutes,
@@ -37,9 +37,9 @@ test('an unused machine offers its first cycle', async () => {
 
 test('Undo after a one-tap start removes the run and its alerts', async () => {
   const app = await renderIdleWasher();
-  await press(/^Start Cotton/);
+  await pressControl(/^Start Cotton/);
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText('Idle')).toBeVisible();
   expect(getAllRuns(app.database)).toEqual([]);
@@ -50,7 +50,7 @@ test('a failed write shows a message and leaves the machine idle', async () => {
   const app = await renderIdleWasher();
   failWrites(app);
 
-  await press(/^Start Cotton/);
+  await pressControl(/^Start Cotton/);
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn’t save that/);
   expect(screen.getByText('Idle')).toBeVisible();
@@ -133,7 +133,7 @@ test('a new order of the machines holds after a restart', async () => {
   createTestMachine(app, { name: 'Left' });
   createTestMachine(app, { name: 'Right' });
   await renderApp(app);
-  await press('Reorder machines');
+  await pressControl('Reorder machines');
 
   await performAccessibilityAction(/^Reorder Right/, 'moveUp');
   await relaunchApp(app);
@@ -147,7 +147,7 @@ test('a start appears in a History tab that was opened before it', async () => {
   await openTab('History');
   await openTab('Dashboard');
 
-  await press(/^Start Cotton/);
+  await pressControl(/^Start Cotton/);
   await openTab('History');
 
   expect(
@@ -157,20 +157,20 @@ test('a start appears in a History tab that was opened before it', async () => {
 
 test('a double tap on "Mark unloaded" does not start the next cycle', async () => {
   const app = await renderIdleWasher();
-  await press(/^Start Cotton/);
+  await pressControl(/^Start Cotton/);
   await skipMinutes(app, 90);
 
-  await press('Mark unloaded');
-  await press(/^Start Cotton/);
+  await pressControl('Mark unloaded');
+  await pressControl(/^Start Cotton/);
 
   expect(screen.getByText('Idle')).toBeVisible();
 });
 
 test('the start button is enabled a second after "Mark unloaded"', async () => {
   const app = await renderIdleWasher();
-  await press(/^Start Cotton/);
+  await pressControl(/^Start Cotton/);
   await skipMinutes(app, 90);
-  await press('Mark unloaded');
+  await pressControl('Mark unloaded');
 
   await waitSeconds(app, 1);
 
@@ -179,7 +179,7 @@ test('the start button is enabled a second after "Mark unloaded"', async () => {
 
 test('a finish that could not be written is retried', async () => {
   const app = await renderIdleWasher();
-  await press(/^Start Cotton/);
+  await pressControl(/^Start Cotton/);
   failWrites(app);
   await skipMinutes(app, 90);
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { deleteMachine } from '../../src/actions/machine-actions';
 import { updateStore } from '../../src/actions/store';
-import { performAccessibilityAction, press, renderApp, settle } from '../render-app';
+import { performAccessibilityAction, pressControl, renderApp, flushUpdates } from '../render-app';
 import { advanceMinutes, createTestApp, createTestMachine, startTestRun } from '../test-app';
 import { createCancelledRuns } from './cancelled-runs';
 
@@ -70,7 +70,7 @@ test('a chip filters by machine, also by a deleted one', async () => {
   await startTestRun(app);
   await renderApp(app, '/history');
 
-  await press('Old', 'radio');
+  await pressControl('Old', 'radio');
 
   expect(getTitles(/ · /)).toEqual(['Cycle 1']);
 });
@@ -78,7 +78,7 @@ test('a chip filters by machine, also by a deleted one', async () => {
 test('an empty filter has its own empty state', async () => {
   await renderHistory(1);
 
-  await press('Unused', 'radio');
+  await pressControl('Unused', 'radio');
 
   expect(screen.getByText('Nothing for this machine yet')).toBeVisible();
 });
@@ -86,7 +86,7 @@ test('an empty filter has its own empty state', async () => {
 test('a swipe deletes the record', async () => {
   await renderHistory(2);
 
-  await settle(() => fireEvent(screen.getByText(/^Cycle 2 ·/), 'swipeableOpen'));
+  await flushUpdates(() => fireEvent(screen.getByText(/^Cycle 2 ·/), 'swipeableOpen'));
 
   expect(getTitles(/ · /)).toEqual(['Cycle 1']);
 });
@@ -96,7 +96,7 @@ test('Undo restores a record deleted through the accessibility action', async ()
   await performAccessibilityAction(/^Left, Cycle 1/, 'delete');
   expect(screen.queryByText(/^Cycle 1 ·/)).toBeNull();
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText(/^Cycle 1 ·/)).toBeVisible();
 });
@@ -120,7 +120,7 @@ test('only part of the first page is rendered', async () => {
 test('reaching the end loads the next page', async () => {
   await renderHistory(90);
 
-  await settle(() => fireEvent(screen.getByLabelText('Past loads'), 'endReached'));
+  await flushUpdates(() => fireEvent(screen.getByLabelText('Past loads'), 'endReached'));
 
   expect(getLoadedRunCount()).toBe(80);
 });
@@ -128,7 +128,7 @@ test('reaching the end loads the next page', async () => {
 test('a free user can share the history as a CSV file', async () => {
   const app = await renderHistory(1);
 
-  await press('Export as CSV');
+  await pressControl('Export as CSV');
 
   expect(app.recordedCalls.sharedFiles).toEqual([
     {

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { updateStore } from '../../src/actions/store';
-import { failWrites, press, renderApp } from '../render-app';
+import { failWrites, pressControl, renderApp } from '../render-app';
 import { createTestApp, createTestMachine, startTestRun } from '../test-app';
 
 test.each([
@@ -37,7 +37,7 @@ test('Retry shows the intact data after the database failed to open', async () =
   await renderApp(app);
   expect(screen.getByText('Can’t open your data')).toBeVisible();
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByText('Washer')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { fillFields, openTab, press, renderApp, skipMinutes } from '../render-app';
+import { fillFields, openTab, pressControl, renderApp, skipMinutes } from '../render-app';
 import { advanceMinutes, createTestApp, getSchedule, startTestRun } from '../test-app';
 
 /** A 90-minute run from 13:05 to 14:35 (12:05 to 13:35 UTC), with a 5-minute early alert. */
@@ -21,7 +21,7 @@ test.each(['Started, 13:05', 'Early alert, 14:30', 'Ends, 14:35'])('shows "%s"',
 test('"Add 5 min" moves the end', async () => {
   await renderRunDetail();
 
-  await press('Add 5 min');
+  await pressControl('Add 5 min');
 
   expect(screen.getByLabelText('Ends, 14:40')).toBeVisible();
 });
@@ -40,10 +40,10 @@ test.each([
   ['earlier', { Minutes: '20' }, '20:00', 'finish 12:35:00'],
 ])('"Set time left" moves the end and its alert %s', async (_, fields, countdown, alert) => {
   const app = await renderRunDetail();
-  await press('Set time left');
+  await pressControl('Set time left');
   await fillFields(fields);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(countdown)).toBeVisible();
   expect(await getSchedule(app)).toContain(alert);
@@ -51,9 +51,9 @@ test.each([
 
 test('"Set time left" rejects a blank duration', async () => {
   await renderRunDetail();
-  await press('Set time left');
+  await pressControl('Set time left');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Time left must be at least 1 minute');
 });
@@ -61,7 +61,7 @@ test('"Set time left" rejects a blank duration', async () => {
 test('"Finished already" leaves a Done run with reminders only', async () => {
   const app = await renderRunDetail();
 
-  await press('Finished already');
+  await pressControl('Finished already');
 
   expect(screen.getByLabelText('Finished, 13:15')).toBeVisible();
   expect(await getSchedule(app)).toEqual(['reminder 12:30:00', 'reminder 13:15:00']);
@@ -70,7 +70,7 @@ test('"Finished already" leaves a Done run with reminders only', async () => {
 test('"Stop early" leaves no alert', async () => {
   const app = await renderRunDetail();
 
-  await press('Stop early');
+  await pressControl('Stop early');
 
   expect(screen.getByText('Cancelled')).toBeVisible();
   expect(await getSchedule(app)).toEqual([]);
@@ -78,9 +78,9 @@ test('"Stop early" leaves no alert', async () => {
 
 test('Undo after "Stop early" restores the countdown and the alerts', async () => {
   const app = await renderRunDetail();
-  await press('Stop early');
+  await pressControl('Stop early');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText('1:20:00')).toBeVisible();
   expect(await getSchedule(app)).toContain('finish 13:35:00');
@@ -89,7 +89,7 @@ test('Undo after "Stop early" restores the countdown and the alerts', async () =
 test('"Mark unloaded" records the time', async () => {
   await renderRunDetail(100);
 
-  await press('Mark unloaded');
+  await pressControl('Mark unloaded');
 
   expect(screen.getByLabelText('Unloaded, 14:45')).toBeVisible();
 });
@@ -112,11 +112,32 @@ test('Delete returns to History, where Undo restores the record', async () => {
   await advanceMinutes(app, 100);
   await renderApp(app);
   await openTab('History');
-  await press(/^Washer, Cotton/);
+  await pressControl(/^Washer, Cotton/);
 
-  await press('Delete');
+  await pressControl('Delete');
   expect(screen.getByText('No washes recorded yet')).toBeVisible();
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText('Finished')).toBeVisible();
+});
+
+test('"Set time left" reopens a run that finished over 30 minutes ago', async () => {
+  await renderRunDetail(90 + 33);
+  await pressControl('Set time left');
+  await fillFields({ Minutes: '22' });
+
+  await pressControl('Save');
+
+  expect(screen.getByText('22:00')).toBeVisible();
+});
+
+test('Undo after "Set time left" restores the end', async () => {
+  await renderRunDetail();
+  await pressControl('Set time left');
+  await fillFields({ Minutes: '5' });
+  await pressControl('Save');
+
+  await pressControl('Undo');
+
+  expect(screen.getByLabelText('Ends, 14:35')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { version } from '../../package.json';
 import { updateStore } from '../../src/actions/store';
-import { fillFields, press, renderApp, settle } from '../render-app';
+import { fillFields, pressControl, renderApp, flushUpdates } from '../render-app';
 import { createTestApp, getDeliveredTitles, getSchedule, startTestRun } from '../test-app';
 
 async function renderSettings(notificationState = {}) {
@@ -36,7 +36,7 @@ test.each([
 test('the notification row opens the system settings', async () => {
   const app = await renderSettings();
 
-  await press(/^Notifications/);
+  await pressControl(/^Notifications/);
 
   expect(app.recordedCalls.systemSettingsOpenCount).toBe(1);
 });
@@ -44,7 +44,7 @@ test('the notification row opens the system settings', async () => {
 test('"Send a test alert" delivers one', async () => {
   const app = await renderSettings();
 
-  await press('Send a test alert');
+  await pressControl('Send a test alert');
 
   expect(getDeliveredTitles(app)).toEqual(['Test alert']);
 });
@@ -52,7 +52,7 @@ test('"Send a test alert" delivers one', async () => {
 test('"Send a test alert" says when alerts are off', async () => {
   await renderSettings({ status: 'denied' });
 
-  await press('Send a test alert');
+  await pressControl('Send a test alert');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Alerts are off');
 });
@@ -62,37 +62,37 @@ test('switching unload reminders off cancels the pending ones', async () => {
   await startTestRun(app);
   await renderApp(app, '/settings');
 
-  await press('Unload reminders', 'switch');
+  await pressControl('Unload reminders', 'switch');
 
   expect(await getSchedule(app)).toEqual(['finish 13:35:00']);
 });
 
 test('the default sound is saved on selection', async () => {
   await renderSettings();
-  await press(/^Default sound/);
+  await pressControl(/^Default sound/);
 
-  await press('Bubbles', 'radio');
-  await settle(router.back);
+  await pressControl('Bubbles', 'radio');
+  await flushUpdates(router.back);
 
   expect(screen.getByLabelText('Default sound, Bubbles')).toBeVisible();
 });
 
 test('the default early alert is saved by Save', async () => {
   await renderSettings();
-  await press(/^Default early alert/);
+  await pressControl(/^Default early alert/);
   await fillFields({ 'Early alert': '10' });
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByLabelText('Default early alert, 10 min')).toBeVisible();
 });
 
 test('a default early alert over 60 minutes is rejected', async () => {
   await renderSettings();
-  await press(/^Default early alert/);
+  await pressControl(/^Default early alert/);
   await fillFields({ 'Early alert': '61' });
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/from 0 to 60$/);
 });
@@ -101,7 +101,7 @@ test('"Restore purchases" activates an existing subscription', async () => {
   const app = await renderSettings();
   updateStore(app.purchases.state, { isEntitled: true });
 
-  await press('Restore purchases');
+  await pressControl('Restore purchases');
 
   expect(screen.getByLabelText('Premium, Active')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { updateStore } from '../../src/actions/store';
-import { press, renderApp, skipMinutes } from '../render-app';
+import { pressControl, renderApp, skipMinutes } from '../render-app';
 import { advanceMinutes, createTestApp, grantPremium, startTestRun } from '../test-app';
 
 async function renderStatistics(machineCount) {
@@ -22,7 +22,7 @@ test('a free user sees every figure labelled as an example', async () => {
 test('the locked preview leads to Premium', async () => {
   await renderApp(await createTestApp(), '/statistics');
 
-  await press('See Premium');
+  await pressControl('See Premium');
 
   expect(screen).toHavePathname('/premium');
 });

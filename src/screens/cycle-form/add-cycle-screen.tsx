@@ -3,7 +3,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import { CycleFields } from './cycle-fields';
 import { createPreset } from '../../actions/preset-actions';
 import { DiscardDialog } from '../../components/discard-dialog';
 import { getMachine } from '../../db/machine-queries';
@@ -26,6 +25,7 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { FormScreen } from '../../ui/form-screen';
 import { Footnote } from '../../ui/section';
+import { CycleFields } from './cycle-fields';
 
 export function AddCycleScreen(): ReactNode {
   const { machineId } = useLocalSearchParams<{ machineId: string }>();

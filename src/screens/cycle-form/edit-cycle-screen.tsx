@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import { CycleFields } from './cycle-fields';
 import { deletePreset, editPreset } from '../../actions/preset-actions';
 import { DeleteButton } from '../../components/delete-button';
 import { DiscardDialog } from '../../components/discard-dialog';
@@ -20,6 +19,7 @@ import { useDraftForm } from '../../hooks/use-draft-form';
 import { useRouteRecord } from '../../hooks/use-route-record';
 import { Button } from '../../ui/button';
 import { FormScreen } from '../../ui/form-screen';
+import { CycleFields } from './cycle-fields';
 
 export function EditCycleScreen(): ReactNode {
   const { presetId } = useLocalSearchParams<{ presetId: string }>();

@@ -1,21 +1,25 @@
 import { router } from 'expo-router';
+import isEqual from 'fast-deep-equal';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, memo } from 'react';
 import { ScrollView } from 'react-native';
 import { LayoutAnimationConfig } from 'react-native-reanimated';
 
-import { AlertProblemBanner } from './alert-problem-banner';
-import { MachineCard } from './machine-card';
 import { MachineIllustration } from '../../components/machine-illustration';
 import { TimeText } from '../../components/time-text';
-import { getMachineStates } from '../../db/dashboard-queries';
+import { getFreeDryers, getMachineStates } from '../../db/dashboard-queries';
 import { formatDashboardSummary } from '../../domain/run-format';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { HeaderButton } from '../../ui/icon-button';
 import { TabScreen, screenStyles } from '../../ui/screen';
+import { AlertProblemBanner } from './alert-problem-banner';
+import { MachineCard } from './machine-card';
+
+// A commit reads every row anew. Comparing by value renders only the cards that it changed.
+const MemoizedMachineCard = memo(MachineCard, isEqual);
 
 function openAddMachine(): void {
   router.navigate('/machines/new');
@@ -24,6 +28,7 @@ function openAddMachine(): void {
 export function DashboardScreen(): ReactNode {
   const machineStates = useDatabaseQuery(getMachineStates);
   const openRuns = machineStates.flatMap(({ openRun }) => openRun ?? []);
+  const hasFreeDryer = useDatabaseQuery(getFreeDryers).length > 0;
   const hasMachines = machineStates.length > 0;
   return (
     <TabScreen
@@ -43,7 +48,7 @@ export function DashboardScreen(): ReactNode {
         <AlertProblemBanner openRuns={openRuns} />
         <LayoutAnimationConfig skipEntering>
           {machineStates.map((state) => (
-            <MachineCard key={state.machine.id} {...state} />
+            <MemoizedMachineCard key={state.machine.id} {...state} hasFreeDryer={hasFreeDryer} />
           ))}
         </LayoutAnimationConfig>
         {machineStates.length > 1 && (

@@ -4,27 +4,32 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, LinearTransition, useReducedMotion } from 'react-native-reanimated';
 
-import { CardCountdown } from './card-countdown';
-import { QuickStartButton } from './quick-start-button';
-import { useWasRecentlyDone } from './use-was-recently-done';
 import { MachineSummary } from '../../components/machine-summary';
 import { MachineTouchable } from '../../components/machine-touchable';
 import { UnloadButtons } from '../../components/unload-buttons';
 import type { MachineState } from '../../db/dashboard-queries';
+import { useDoubleTapGuard } from '../../hooks/use-double-tap-guard';
 import { IconButton } from '../../ui/icon-button';
 import { RADIUS, SPACING, useTheme } from '../../ui/theme';
+import { CardCountdown } from './card-countdown';
+import { QuickStartButton } from './quick-start-button';
 
 const TRANSITION_MS = 220;
 const LAYOUT_TRANSITION = LinearTransition.duration(TRANSITION_MS);
 const FADE_IN = FadeIn.duration(TRANSITION_MS);
 
+interface MachineCardProps extends MachineState {
+  hasFreeDryer: boolean;
+}
+
 /** The buttons are siblings of the card body: a screen reader cannot reach nested controls. */
-export function MachineCard({ machine, openRun, quickStartPreset }: MachineState): ReactNode {
+export function MachineCard(props: MachineCardProps): ReactNode {
+  const { machine, openRun, quickStartPreset, hasFreeDryer } = props;
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const isDone = openRun?.status === 'finished';
-  // The start button replaces "Mark unloaded", and must not receive the second tap of a double tap.
-  const isStartDisabled = useWasRecentlyDone(isDone);
+  // The start button appears where "Mark unloaded" was.
+  const isStartDisabled = useDoubleTapGuard(openRun?.status);
   return (
     <Animated.View
       layout={LAYOUT_TRANSITION}
@@ -49,7 +54,7 @@ export function MachineCard({ machine, openRun, quickStartPreset }: MachineState
       </MachineTouchable>
       {isDone && (
         <Animated.View entering={FADE_IN} style={styles.buttons}>
-          <UnloadButtons run={openRun} machine={machine} />
+          <UnloadButtons run={openRun} machine={machine} hasFreeDryer={hasFreeDryer} />
         </Animated.View>
       )}
       {!openRun && (

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { HistoryRow } from './history-row';
-import { useHistoryEntries } from './use-history-entries';
 import type { HistoryEntry } from '../../db/history-queries';
 import { getWallClock } from '../../domain/time-zone';
 import { useMinuteTime } from '../../hooks/use-time';
 import { screenStyles } from '../../ui/screen';
+import { HistoryRow } from './history-row';
+import { useHistoryEntries } from './use-history-entries';
 
 interface HistoryListProps {
   machineId: string | null;

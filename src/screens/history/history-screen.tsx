@@ -4,7 +4,6 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HistoryList } from './history-list';
 import { exportHistory } from '../../actions/export-history';
 import { MachineIllustration } from '../../components/machine-illustration';
 import type { Database } from '../../db/database';
@@ -18,6 +17,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { HeaderButton } from '../../ui/icon-button';
 import { TabScreen } from '../../ui/screen';
 import { SPACING } from '../../ui/theme';
+import { HistoryList } from './history-list';
 
 function hasAnyRun(database: Database): boolean {
   return getHistoryPage(database, { machineId: null, rowLimit: 1 }).length > 0;

@@ -6,8 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import { useAnimatedRef } from 'react-native-reanimated';
 
-import { PresetSection } from './preset-section';
-import { RecentRunsSection } from './recent-runs-section';
 import { MachineSummary } from '../../components/machine-summary';
 import { MachineTouchable } from '../../components/machine-touchable';
 import { getMachine } from '../../db/machine-queries';
@@ -19,6 +17,8 @@ import { Button, ButtonRow } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { StackScreen } from '../../ui/screen';
 import { SPACING } from '../../ui/theme';
+import { PresetSection } from './preset-section';
+import { RecentRunsSection } from './recent-runs-section';
 
 export function MachineDetailScreen(): ReactNode {
   const { machineId } = useLocalSearchParams<{ machineId: string }>();

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import { MachineFields } from './machine-fields';
 import { createMachine } from '../../actions/machine-actions';
 import { DiscardDialog } from '../../components/discard-dialog';
 import { getMachines } from '../../db/machine-queries';
@@ -15,16 +14,19 @@ import {
 import { useApp } from '../../hooks/use-app';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
+import { useDoubleTapGuard } from '../../hooks/use-double-tap-guard';
 import { useDraftForm } from '../../hooks/use-draft-form';
 import { openDashboard } from '../../hooks/use-route-record';
 import { Button, ButtonRow } from '../../ui/button';
 import { FormScreen } from '../../ui/form-screen';
 import { useSetSnackbar } from '../../ui/snackbar-provider';
+import { MachineFields } from './machine-fields';
 
 export function AddMachineScreen(): ReactNode {
   const app = useApp();
   const setSnackbar = useSetSnackbar();
   const lastMachine = useDatabaseQuery(getMachines).at(-1);
+  const isAddAnotherDisabled = useDoubleTapGuard(lastMachine?.id);
   const { form, submitDraft } = useDraftForm<MachineDraft>(
     { name: '', location: '', color: getNextColor(lastMachine?.color), machineType: 'washer' },
     validateMachineDraft,
@@ -53,6 +55,7 @@ export function AddMachineScreen(): ReactNode {
             <Button
               label="Save and add another"
               variant="tonal"
+              isDisabled={isAddAnotherDisabled}
               onPress={() => submitDraft(saveAndContinue)}
             />
             <Button label="Save" onPress={() => submitDraft(saveAndClose)} />

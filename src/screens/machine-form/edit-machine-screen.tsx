@@ -2,12 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
-import { MachineFields } from './machine-fields';
 import { deleteMachine, editMachine } from '../../actions/machine-actions';
 import { DeleteButton } from '../../components/delete-button';
 import { DiscardDialog } from '../../components/discard-dialog';
 import { getMachine } from '../../db/machine-queries';
+import { getPresets } from '../../db/preset-queries';
 import { getOpenRun } from '../../db/run-queries';
+import { formatCount } from '../../domain/duration-format';
 import type { Machine } from '../../domain/machine';
 import {
   type MachineDraft,
@@ -23,6 +24,7 @@ import { openDashboard, useRouteRecord } from '../../hooks/use-route-record';
 import { Button } from '../../ui/button';
 import { FormScreen } from '../../ui/form-screen';
 import { Text } from '../../ui/text';
+import { MachineFields } from './machine-fields';
 
 export function EditMachineScreen(): ReactNode {
   const { machineId } = useLocalSearchParams<{ machineId: string }>();
@@ -33,6 +35,7 @@ export function EditMachineScreen(): ReactNode {
 function EditMachineForm({ machine }: { machine: Machine }): ReactNode {
   const app = useApp();
   const isRunning = useDatabaseQuery(getOpenRun, machine.id)?.status === 'running';
+  const presetCount = useDatabaseQuery(getPresets, machine.id).length;
   const { form, submitDraft } = useDraftForm(toMachineDraft(machine), validateMachineDraft);
   const guard = useDiscardGuard(form.formState.isDirty);
 
@@ -55,7 +58,7 @@ function EditMachineForm({ machine }: { machine: Machine }): ReactNode {
         <DeleteButton
           label="Delete machine"
           recordName={machine.name}
-          consequence="Its cycles are deleted too. Its washes stay in History."
+          consequence={formatDeleteConsequence(machine, presetCount)}
           isDisabled={isRunning}
           onDelete={confirmDelete}
         />
@@ -68,4 +71,12 @@ function EditMachineForm({ machine }: { machine: Machine }): ReactNode {
       <DiscardDialog guard={guard} />
     </FormProvider>
   );
+}
+
+function formatDeleteConsequence({ machineType }: Machine, presetCount: number): string {
+  const historyNote = 'Its washes stay in History.';
+  if (presetCount === 0) {
+    return historyNote;
+  }
+  return `This also deletes its ${formatCount(presetCount, 'saved cycle')}, which any other ${machineType} can use now. ${historyNote}`;
 }

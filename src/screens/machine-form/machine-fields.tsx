@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { ColorPicker } from './color-picker';
 import { DraftField } from '../../components/draft-field';
 import { MachineDoor } from '../../components/machine-door';
 import type { MachineType } from '../../domain/machine';
@@ -13,6 +12,7 @@ import { Card } from '../../ui/card';
 import { Section } from '../../ui/section';
 import { type Segment, SegmentedControl } from '../../ui/segmented-control';
 import { SPACING } from '../../ui/theme';
+import { ColorPicker } from './color-picker';
 
 const TYPE_SEGMENTS: Segment<MachineType>[] = [
   { value: 'washer', label: 'Washer', icon: WashingMachine },

@@ -5,7 +5,6 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PurchaseOptions } from './purchase-options';
 import { MachineDoor } from '../../components/machine-door';
 import { MACHINE_COLORS } from '../../domain/machine';
 import { FREE_PRESET_LIMIT } from '../../domain/premium';
@@ -17,6 +16,7 @@ import { ListRow } from '../../ui/list-row';
 import { StackScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { PurchaseOptions } from './purchase-options';
 
 const HERO_MACHINE = { color: MACHINE_COLORS[0].hex, machineType: 'washer' } as const;
 

@@ -24,7 +24,7 @@ export function PurchaseOptions(): ReactNode {
   const app = useApp();
   const [products, setProducts] = useState<Product[] | 'loading' | 'storeUnavailable'>('loading');
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const { activeRequest, isAwaitingApproval, purchaseProduct, restorePurchases } =
+  const { isPurchasing, isRestoring, isAwaitingApproval, purchaseProduct, restorePurchases } =
     useStoreRequests();
 
   useEffect(() => {
@@ -36,16 +36,6 @@ export function PurchaseOptions(): ReactNode {
   function renderProducts(): ReactNode {
     if (products === 'loading') {
       return <LoadingCard />;
-    }
-    if (isAwaitingApproval) {
-      return (
-        <Banner
-          tone="accent"
-          icon={Hourglass}
-          title="Your purchase is waiting for approval"
-          description="Premium starts as soon as it’s approved."
-        />
-      );
     }
     if (products === 'storeUnavailable') {
       return (
@@ -84,9 +74,10 @@ export function PurchaseOptions(): ReactNode {
           </ListCard>
         </View>
         <Button
-          label={activeRequest === 'purchase' ? 'Waiting for the store…' : 'Buy'}
-          isBusy={activeRequest === 'purchase'}
-          isDisabled={activeRequest !== null}
+          label={isPurchasing ? 'Waiting for the store…' : 'Buy'}
+          variant={isAwaitingApproval ? 'tonal' : 'filled'}
+          isBusy={isPurchasing}
+          isDisabled={isPurchasing || isRestoring}
           onPress={() => purchaseProduct(selectedProduct.id)}
         />
       </>
@@ -95,12 +86,20 @@ export function PurchaseOptions(): ReactNode {
 
   return (
     <>
+      {isAwaitingApproval && (
+        <Banner
+          tone="accent"
+          icon={Hourglass}
+          title="Your purchase is waiting for approval"
+          description="Premium starts as soon as it’s approved."
+        />
+      )}
       {renderProducts()}
       <Button
         label="Restore purchases"
         variant="text"
-        isBusy={activeRequest === 'restore'}
-        isDisabled={activeRequest !== null}
+        isBusy={isRestoring}
+        isDisabled={isPurchasing || isRestoring}
         onPress={restorePurchases}
       />
     </>

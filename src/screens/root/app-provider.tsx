@@ -3,8 +3,6 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { ErrorScreen } from './error-screen';
-import { ThemeProvider } from './theme-provider';
 import { type AppContext, createAppContext } from '../../actions/app-context';
 import { getSettings } from '../../db/settings-queries';
 import { AppReactContext, useApp } from '../../hooks/use-app';
@@ -13,6 +11,8 @@ import type { Services } from '../../services/services';
 import { FONT_FILES } from '../../ui/font-files';
 import { ScreenReaderContext } from '../../ui/screen-reader';
 import { SnackbarProvider } from '../../ui/snackbar-provider';
+import { ErrorScreen } from './error-screen';
+import { ThemeProvider } from './theme-provider';
 
 interface AppProviderProps {
   services: Services;

@@ -9,12 +9,12 @@ import {
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { ErrorScreen } from './error-screen';
 import { useAlertResponses } from '../../hooks/use-alert-responses';
 import { useAlertRetry } from '../../hooks/use-alert-retry';
 import { useAppLifecycle } from '../../hooks/use-app-lifecycle';
 import { useDueRuns } from '../../hooks/use-due-runs';
 import { RADIUS, TEXT_STYLES, useTheme } from '../../ui/theme';
+import { ErrorScreen } from './error-screen';
 
 /** Puts the tabs under a screen that a link opens on a cold start, so that Back works. */
 export const unstable_settings = { anchor: '(tabs)' };

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { UnloadButtons } from '../../components/unload-buttons';
-import { getStartableMachine } from '../../db/dashboard-queries';
+import { getFreeDryers, getStartableMachine } from '../../db/dashboard-queries';
 import type { RunWithMachine } from '../../db/run-queries';
 import { canExtend, isOpen } from '../../domain/run';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
@@ -16,18 +16,23 @@ export function RunButtons({ run, machine }: RunWithMachine): ReactNode {
   const { extendRun, finishRunNow, stopRun, deleteRun } = useRunActions();
   const isExtendable = useTime(({ nowMs }) => canExtend(run, nowMs));
   const isStartable = useDatabaseQuery(getStartableMachine, machine.id) !== undefined;
+  const hasFreeDryer = useDatabaseQuery(getFreeDryers).length > 0;
   const isRunning = run.status === 'running';
   return (
     <>
-      {run.status === 'finished' && <UnloadButtons run={run} machine={machine} />}
-      {isExtendable && (
+      {run.status === 'finished' && (
+        <UnloadButtons run={run} machine={machine} hasFreeDryer={hasFreeDryer} />
+      )}
+      {isOpen(run) && (
         <ButtonRow>
-          <Button
-            label="Add 5 min"
-            variant={isRunning ? 'filled' : 'tonal'}
-            icon={Plus}
-            onPress={() => extendRun(run.id)}
-          />
+          {isExtendable && (
+            <Button
+              label="Add 5 min"
+              variant={isRunning ? 'filled' : 'tonal'}
+              icon={Plus}
+              onPress={() => extendRun(run.id)}
+            />
+          )}
           <Button
             label="Set time left"
             variant="tonal"

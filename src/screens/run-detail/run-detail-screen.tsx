@@ -1,13 +1,13 @@
 import { Stack, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { getRunWithMachine } from '../../db/run-queries';
+import { useRouteRecord } from '../../hooks/use-route-record';
+import { StackScreen } from '../../ui/screen';
 import { HeaderTitle } from './header-title';
 import { RunButtons } from './run-buttons';
 import { RunDial } from './run-dial';
 import { RunTimeline } from './run-timeline';
-import { getRunWithMachine } from '../../db/run-queries';
-import { useRouteRecord } from '../../hooks/use-route-record';
-import { StackScreen } from '../../ui/screen';
 
 export function RunDetailScreen(): ReactNode {
   const { runId } = useLocalSearchParams<{ runId: string }>();

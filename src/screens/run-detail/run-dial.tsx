@@ -4,7 +4,6 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { ProgressRing } from './progress-ring';
 import { DrumContents } from '../../components/drum-contents';
 import { TimeText } from '../../components/time-text';
 import type { RunWithMachine } from '../../db/run-queries';
@@ -15,6 +14,7 @@ import { formatTimeAndDay } from '../../domain/time-format';
 import { useTime } from '../../hooks/use-time';
 import { Text } from '../../ui/text';
 import { ON_SWATCH_COLOR, RADIUS, SPACING, applyOpacity, useTheme } from '../../ui/theme';
+import { ProgressRing } from './progress-ring';
 
 const MAX_DIAMETER = 292;
 const SCREEN_MARGIN = 28;

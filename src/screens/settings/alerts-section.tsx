@@ -3,7 +3,6 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 
-import { usePreferences } from './use-preferences';
 import { sendTestAlert } from '../../actions/alert-permission';
 import { REMINDER_DELAYS_MIN } from '../../domain/alert';
 import type { NotificationPermission } from '../../domain/alert-status';
@@ -15,6 +14,7 @@ import { ListCard } from '../../ui/card';
 import { ListRow, SwitchRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { useSetSnackbar } from '../../ui/snackbar-provider';
+import { usePreferences } from './use-preferences';
 
 const STATUS_LABELS = { granted: 'On', askable: 'Not allowed yet', denied: 'Off' };
 

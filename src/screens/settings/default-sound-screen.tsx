@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { usePreferences } from './use-preferences';
 import { SoundPicker } from '../../components/sound-picker';
 import { StackScreen } from '../../ui/screen';
 import { Footnote } from '../../ui/section';
+import { usePreferences } from './use-preferences';
 
 export function DefaultSoundScreen(): ReactNode {
   const { preferences, savePreferences } = usePreferences();

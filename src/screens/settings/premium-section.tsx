@@ -11,7 +11,7 @@ import { Section } from '../../ui/section';
 
 export function PremiumSection(): ReactNode {
   const isPremium = useIsPremium();
-  const { activeRequest, restorePurchases } = useStoreRequests();
+  const { isRestoring, restorePurchases } = useStoreRequests();
   return (
     <Section title="Plan">
       <ListCard>
@@ -25,7 +25,7 @@ export function PremiumSection(): ReactNode {
         <ListRow
           icon={RotateCcw}
           label="Restore purchases"
-          value={activeRequest === 'restore' ? 'Checking…' : undefined}
+          value={isRestoring ? 'Checking…' : undefined}
           onPress={restorePurchases}
         />
       </ListCard>

@@ -4,10 +4,6 @@ import Music from 'lucide-react-native/icons/music';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { AboutSection } from './about-section';
-import { AlertsSection } from './alerts-section';
-import { PremiumSection } from './premium-section';
-import { usePreferences } from './use-preferences';
 import type { ThemePreference } from '../../domain/settings';
 import { SOUNDS } from '../../domain/sound';
 import { ListCard } from '../../ui/card';
@@ -15,6 +11,10 @@ import { ListRow } from '../../ui/list-row';
 import { TabScreen, screenStyles } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { type Segment, SegmentedControl } from '../../ui/segmented-control';
+import { AboutSection } from './about-section';
+import { AlertsSection } from './alerts-section';
+import { PremiumSection } from './premium-section';
+import { usePreferences } from './use-preferences';
 
 const THEME_SEGMENTS: Segment<ThemePreference>[] = [
   { value: 'system', label: 'System' },

@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { CycleChooser } from './cycle-chooser';
 import { MachineDoor } from '../../components/machine-door';
 import { getMoveOptions } from '../../db/dashboard-queries';
 import { useRouteRecord } from '../../hooks/use-route-record';
 import { Chip, ChipRow } from '../../ui/chip';
 import { Sheet } from '../../ui/sheet';
+import { CycleChooser } from './cycle-chooser';
 
 export function MoveToDryerScreen(): ReactNode {
   const { runId } = useLocalSearchParams<{ runId: string }>();

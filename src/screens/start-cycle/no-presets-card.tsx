@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
+import { Card, ListCard } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 
 interface NoPresetsCardProps {
@@ -14,6 +15,24 @@ interface NoPresetsCardProps {
 }
 
 export function NoPresetsCard({ machineId, hasAlternatives }: NoPresetsCardProps): ReactNode {
+  // A screen pushed over a sheet would open as a second modal on iOS.
+  function openAddCycle(): void {
+    router.replace(`/machines/${machineId}/new-cycle`);
+  }
+
+  if (hasAlternatives) {
+    return (
+      <ListCard>
+        <ListRow
+          icon={Plus}
+          label="Add a cycle first"
+          description="Or start one of these"
+          isLink
+          onPress={openAddCycle}
+        />
+      </ListCard>
+    );
+  }
   return (
     <Card>
       <View>
@@ -21,18 +40,10 @@ export function NoPresetsCard({ machineId, hasAlternatives }: NoPresetsCardProps
           Add a cycle first
         </Text>
         <Text variant="secondary" color="textSecondary">
-          {hasAlternatives
-            ? 'Or start one from another machine, below.'
-            : 'Save it once, then start it with one tap.'}
+          Save it once, then start it with one tap.
         </Text>
       </View>
-      <Button
-        label="Add cycle"
-        variant={hasAlternatives ? 'tonal' : 'filled'}
-        icon={Plus}
-        // A screen pushed over a sheet would open as a second modal on iOS.
-        onPress={() => router.replace(`/machines/${machineId}/new-cycle`)}
-      />
+      <Button label="Add cycle" icon={Plus} onPress={openAddCycle} />
     </Card>
   );
 }

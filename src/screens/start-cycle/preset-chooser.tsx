@@ -3,8 +3,6 @@ import Timer from 'lucide-react-native/icons/timer';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 
-import { NoPresetsCard } from './no-presets-card';
-import { PresetButton } from './preset-button';
 import { EarlyAlertField } from '../../components/draft-field';
 import { getPresets, getSharedPresets } from '../../db/preset-queries';
 import type { Cycle, CyclePreset } from '../../domain/cycle';
@@ -20,6 +18,8 @@ import { useDraftForm } from '../../hooks/use-draft-form';
 import { Button, ButtonRow } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Footnote, SectionTitle } from '../../ui/section';
+import { NoPresetsCard } from './no-presets-card';
+import { PresetButton } from './preset-button';
 
 interface PresetChooserProps {
   machine: Machine;

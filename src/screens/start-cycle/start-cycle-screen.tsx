@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { CycleChooser } from './cycle-chooser';
 import { MachineDoor } from '../../components/machine-door';
 import { getStartableMachine } from '../../db/dashboard-queries';
 import { useRouteRecord } from '../../hooks/use-route-record';
 import { Sheet } from '../../ui/sheet';
+import { CycleChooser } from './cycle-chooser';
 
 export function StartCycleScreen(): ReactNode {
   const { machineId } = useLocalSearchParams<{ machineId: string }>();

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { StatisticCard, type StatisticsProps } from './statistic-card';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { StatisticCard, type StatisticsProps } from './statistic-card';
 
 export function RunningHoursCard({ statistics, isExample }: StatisticsProps): ReactNode {
   const maxSec = Math.max(1, ...statistics.machines.map(({ runningSec }) => runningSec));

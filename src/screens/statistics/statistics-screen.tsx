@@ -2,13 +2,9 @@ import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useCallback } from 'react';
 
-import { getExampleStatistics } from './example-statistics';
-import { RunningHoursCard } from './running-hours-card';
-import type { StatisticsProps } from './statistic-card';
-import { UnloadAverageCard } from './unload-average-card';
-import { WeeklyChartCard } from './weekly-chart-card';
 import { MachineIllustration } from '../../components/machine-illustration';
 import type { Database } from '../../db/database';
+import { getSettings } from '../../db/settings-queries';
 import { getStatistics } from '../../db/statistics-queries';
 import { useApp } from '../../hooks/use-app';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
@@ -17,6 +13,11 @@ import { useMinuteTime } from '../../hooks/use-time';
 import { Banner } from '../../ui/banner';
 import { EmptyState } from '../../ui/empty-state';
 import { StackScreen } from '../../ui/screen';
+import { getExampleStatistics } from './example-statistics';
+import { RunningHoursCard } from './running-hours-card';
+import type { StatisticsProps } from './statistic-card';
+import { UnloadAverageCard } from './unload-average-card';
+import { WeeklyChartCard } from './weekly-chart-card';
 
 export function StatisticsScreen(): ReactNode {
   const isPremium = useIsPremium();
@@ -43,13 +44,19 @@ function OwnStatistics(): ReactNode {
 
 function LockedPreview(): ReactNode {
   const time = useMinuteTime();
+  // Active but locked: the cached entitlement has expired.
+  const { premiumActive } = useDatabaseQuery(getSettings);
   return (
     <>
       <Banner
         tone="accent"
         icon={Lock}
         title="Statistics are part of Premium"
-        description="The figures below are an example."
+        description={
+          premiumActive
+            ? 'Go online so that the store can confirm your subscription. The figures below are an example.'
+            : 'The figures below are an example.'
+        }
         action={{ label: 'See Premium', onPress: () => router.navigate('/premium') }}
       />
       <StatisticsCards statistics={getExampleStatistics(time)} isExample />

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { StatisticCard, type StatisticsProps } from './statistic-card';
 import { formatCount } from '../../domain/duration-format';
 import { Text } from '../../ui/text';
+import { StatisticCard, type StatisticsProps } from './statistic-card';
 
 const TITLE = 'Finish to unload';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { StatisticCard, type StatisticsProps } from './statistic-card';
 import type { WeekTotal } from '../../domain/statistics';
 import { Text } from '../../ui/text';
 import { SPACING, applyOpacity, useTheme } from '../../ui/theme';
+import { StatisticCard, type StatisticsProps } from './statistic-card';
 
 const MAX_BAR_HEIGHT = 116;
 const MIN_BAR_HEIGHT = 4;
