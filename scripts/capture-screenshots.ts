@@ -26,7 +26,7 @@ async function captureVariants(page: Page, fileName: string): Promise<void> {
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, name, `${fileName}.png`),
       animations: 'disabled',
-      style: '#preview .panel { display: none }',
+      style: '#preview .panel, .__expo_fast_refresh { display: none !important }',
     });
   }
 }

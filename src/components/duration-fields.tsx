@@ -10,7 +10,6 @@ import { DraftField } from './draft-field';
 
 const COMMON_DURATIONS = [
   { label: '30 min', durationSec: 30 * 60 },
-  { label: '45 min', durationSec: 45 * 60 },
   { label: '1 h', durationSec: 60 * 60 },
   { label: '1½ h', durationSec: 90 * 60 },
   { label: '2 h', durationSec: 120 * 60 },

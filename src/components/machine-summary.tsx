@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatTimeAgo } from '../domain/duration-format';
 import type { Machine } from '../domain/machine';
 import { type Run, getEndMs } from '../domain/run';
-import { Text } from '../ui/text';
+import { Text, preventLineBreaks } from '../ui/text';
 import { SPACING } from '../ui/theme';
 import { MachineDoor } from './machine-door';
 import { TimeText } from './time-text';
@@ -38,7 +38,7 @@ function StateText({ machine, openRun }: MachineSummaryProps): ReactNode {
         <TimeText
           variant="secondary"
           color="textSecondary"
-          formatText={({ nowMs }) => formatTimeAgo(getEndMs(openRun), nowMs)}
+          formatText={({ nowMs }) => preventLineBreaks(formatTimeAgo(getEndMs(openRun), nowMs))}
         />
       </Text>
     );

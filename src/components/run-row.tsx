@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Run, RunStatus } from '../domain/run';
 import { RUN_STATUS_LABELS, formatRunTimes, formatStartZone } from '../domain/run-format';
@@ -8,11 +8,9 @@ import type { TimeSettings } from '../domain/time-zone';
 import { ColorDot } from '../ui/color-dot';
 import { rowStyles } from '../ui/list-row';
 import { Tag } from '../ui/tag';
-import { Text } from '../ui/text';
-import type { Tone } from '../ui/theme';
+import { Text, preventLineBreaks } from '../ui/text';
+import { SPACING, type Tone } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 const STATUS_TONES: Record<RunStatus, Tone> = {
   running: 'accent',
@@ -47,9 +45,14 @@ export function RunRow({ run, title, dotColor, timeSettings, onDelete }: RunRowP
     >
       {dotColor !== undefined && <ColorDot color={dotColor} />}
       <View style={rowStyles.fill}>
-        <Text variant="bodyStrong">{title}</Text>
+        <View style={styles.titleLine}>
+          <Text variant="bodyStrong" style={rowStyles.fill}>
+            {title}
+          </Text>
+          <Tag label={status} tone={STATUS_TONES[run.status]} />
+        </View>
         <Text variant="secondary" color="textSecondary">
-          {run.cycleNameSnapshot} · {times.replaceAll(' ', NO_BREAK_SPACE)}
+          {run.cycleNameSnapshot} · {preventLineBreaks(times)}
         </Text>
         {startZone !== null && (
           <Text variant="secondary" color="textSecondary">
@@ -57,7 +60,10 @@ export function RunRow({ run, title, dotColor, timeSettings, onDelete }: RunRowP
           </Text>
         )}
       </View>
-      <Tag label={status} tone={STATUS_TONES[run.status]} />
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+});

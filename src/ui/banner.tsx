@@ -4,7 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconGlyph } from './icon';
 import { useScreenReader } from './screen-reader';
 import { Text } from './text';
-import { RADIUS, SPACING, TONES, TOUCH_TARGET_SIZE, type Tone, useTheme } from './theme';
+import {
+  RADIUS,
+  SPACING,
+  TONES,
+  TOUCH_TARGET_SIZE,
+  type Tone,
+  applyOpacity,
+  useTheme,
+} from './theme';
 import { Touchable } from './touchable';
 
 interface BannerProps {
@@ -17,8 +25,9 @@ interface BannerProps {
 
 /** A warning is announced when it appears. */
 export function Banner({ tone, icon, title, description, action }: BannerProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { foreground, background } = TONES[tone];
+  const actionColor = isDark ? applyOpacity(colors[foreground], 0.14) : colors.surface;
   const screenReader = useScreenReader();
 
   useEffect(() => {
@@ -45,7 +54,7 @@ export function Banner({ tone, icon, title, description, action }: BannerProps):
           <Touchable
             aria-label={action.label}
             onPress={() => action.onPress()}
-            style={[styles.action, { backgroundColor: colors.surface }]}
+            style={[styles.action, { backgroundColor: actionColor }]}
           >
             <Text variant="secondaryStrong" color={foreground}>
               {action.label}

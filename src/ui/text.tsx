@@ -31,6 +31,11 @@ export function Text({
   );
 }
 
+/** Replaces each space with a no-break space, so that "12 min ago" wraps as a whole. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'], flexShrink: 1 },
   centered: { textAlign: 'center' },

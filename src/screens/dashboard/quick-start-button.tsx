@@ -7,6 +7,7 @@ import { formatDuration, formatSpokenDuration } from '../../domain/duration-form
 import type { Machine } from '../../domain/machine';
 import { useRunActions } from '../../hooks/use-run-actions';
 import { Button } from '../../ui/button';
+import { preventLineBreaks } from '../../ui/text';
 
 interface QuickStartButtonProps {
   machine: Machine;
@@ -33,7 +34,7 @@ export function QuickStartButton({
   }
   return (
     <Button
-      label={`${preset.name} · ${formatDuration(preset.durationSec)}`}
+      label={`${preset.name} · ${preventLineBreaks(formatDuration(preset.durationSec))}`}
       spokenLabel={`Start ${preset.name} on ${machine.name}, ${formatSpokenDuration(preset.durationSec)}`}
       variant="tonal"
       isDisabled={isDisabled}

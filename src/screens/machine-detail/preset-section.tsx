@@ -18,7 +18,7 @@ import { NoteCard } from '../../ui/card';
 import { rowStyles } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { SortableList } from '../../ui/sortable-list';
-import { Text } from '../../ui/text';
+import { Text, preventLineBreaks } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 
 interface PresetSectionProps {
@@ -56,7 +56,7 @@ function PresetRow({ preset }: { preset: CyclePreset }): ReactNode {
   const details = [
     formatDuration(preset.durationSec),
     SOUNDS[preset.soundId].label,
-    preset.earlyAlertMin > 0 && formatEarlyAlert(preset.earlyAlertMin),
+    preset.earlyAlertMin > 0 && preventLineBreaks(formatEarlyAlert(preset.earlyAlertMin)),
   ].filter(Boolean);
   return (
     <Touchable

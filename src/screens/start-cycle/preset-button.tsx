@@ -13,7 +13,7 @@ import { formatTimeAndDay } from '../../domain/time-format';
 import { useMinuteTime } from '../../hooks/use-time';
 import { Icon } from '../../ui/icon';
 import { rowStyles } from '../../ui/list-row';
-import { Text } from '../../ui/text';
+import { Text, preventLineBreaks } from '../../ui/text';
 import { RADIUS, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
@@ -32,7 +32,7 @@ export function PresetButton({ cycle, machineName, onPress }: PresetButtonProps)
   const details = [
     machineName,
     `ends ${formatTimeAndDay(time.nowMs + durationSec * SECOND_MS, time)}`,
-    hasEarlyAlert && formatEarlyAlert(earlyAlertMin),
+    hasEarlyAlert && preventLineBreaks(formatEarlyAlert(earlyAlertMin)),
   ].filter(Boolean);
   return (
     <Touchable
