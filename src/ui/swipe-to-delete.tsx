@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -19,8 +19,6 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
   const { colors } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
 
-  const [isSwiping, setIsSwiping] = useState(false);
-
   function completeSwipe(): void {
     // If the delete fails, the row is still there and must not stay open.
     swipeable.current?.close();
@@ -32,8 +30,6 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
       ref={swipeable}
       enabled={onDelete !== undefined}
       rightThreshold={DELETE_THRESHOLD}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={completeSwipe}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
       renderRightActions={() => (
@@ -45,14 +41,12 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
         </View>
       )}
     >
-      {/* The release that ends a swipe must not also press the row. */}
-      <View style={isSwiping && styles.swiping}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  swiping: { pointerEvents: 'none' },
   action: {
     flex: 1,
     flexDirection: 'row',
