@@ -162,12 +162,17 @@ function StoreControls({ services: { purchases } }: { services: FakeServices }):
   );
 }
 
-function DataControls({ services: { clock } }: { services: FakeServices }): ReactNode {
+function DataControls({ services }: { services: FakeServices }): ReactNode {
+  const { clock, notifications } = services;
   const { mode } = useStore(storageState);
 
   async function loadSamples(samples: (typeof SAMPLE_SETS)['Household']): Promise<void> {
     const time = { nowMs: clock.getNowMs(), ...clock.getTimeSettings() };
     await replacePreviewDatabase((database) => insertSampleData(database, samples, time));
+    // The owner of these runs would have answered the permission prompt already.
+    if (notifications.state.get().status === 'askable') {
+      updateStore(notifications.state, { status: 'granted' });
+    }
     location.assign('/');
   }
 
