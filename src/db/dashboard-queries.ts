@@ -36,11 +36,13 @@ export function getMachineStates(database: Database): MachineState[] {
   return selectMachineStates(database).all();
 }
 
-/** Returns the dryers that are not running, with the empty ones before those that are Done. */
 export function getFreeDryers(database: Database): Machine[] {
-  const dryers = getMachineStates(database).filter(
-    ({ machine }) => machine.machineType === 'dryer',
-  );
+  return filterFreeDryers(getMachineStates(database));
+}
+
+/** Returns the dryers that are not running, with the empty ones before those that are Done. */
+export function filterFreeDryers(machineStates: MachineState[]): Machine[] {
+  const dryers = machineStates.filter(({ machine }) => machine.machineType === 'dryer');
   return [
     ...dryers.filter(({ openRun }) => openRun === null),
     ...dryers.filter(({ openRun }) => openRun?.status === 'finished'),

@@ -8,7 +8,7 @@ import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { MachineIllustration } from '../../components/machine-illustration';
 import { TimeText } from '../../components/time-text';
-import { getFreeDryers, getMachineStates } from '../../db/dashboard-queries';
+import { filterFreeDryers, getMachineStates } from '../../db/dashboard-queries';
 import { formatDashboardSummary } from '../../domain/run-format';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { Button } from '../../ui/button';
@@ -28,7 +28,7 @@ function openAddMachine(): void {
 export function DashboardScreen(): ReactNode {
   const machineStates = useDatabaseQuery(getMachineStates);
   const openRuns = machineStates.flatMap(({ openRun }) => openRun ?? []);
-  const hasFreeDryer = useDatabaseQuery(getFreeDryers).length > 0;
+  const hasFreeDryer = filterFreeDryers(machineStates).length > 0;
   const hasMachines = machineStates.length > 0;
   return (
     <TabScreen
