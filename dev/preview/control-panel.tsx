@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 
+import { getLocalTime } from '../../src/actions/app-context';
 import { type Store, updateStore } from '../../src/actions/store';
 import { MINUTE_MS } from '../../src/domain/instant';
 import { SOUND_IDS } from '../../src/domain/sound';
+import { useStore } from '../../src/hooks/use-store';
 import type { FakeServices } from '../fakes/fake-services';
 import { SAMPLE_SETS, insertSampleData } from '../sample-data';
 import { LiveActivityList } from './live-activity-list';
 import { replacePreviewDatabase, storageState } from './preview-database';
 import { SelectControl } from './select-control';
 import { AlertBanner } from './system-overlay';
-import { useStore } from './use-store';
 
 const CLOCK_STEPS_MIN = {
   '−1 h': -60,
@@ -167,7 +168,7 @@ function DataControls({ services }: { services: FakeServices }): ReactNode {
   const { mode } = useStore(storageState);
 
   async function loadSamples(samples: (typeof SAMPLE_SETS)['Household']): Promise<void> {
-    const time = { nowMs: clock.getNowMs(), ...clock.getTimeSettings() };
+    const time = getLocalTime(clock);
     await replacePreviewDatabase((database) => insertSampleData(database, samples, time));
     // The owner of these runs would have answered the permission prompt already.
     if (notifications.state.get().status === 'askable') {

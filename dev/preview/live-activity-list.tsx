@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { formatClockTime } from '../../src/domain/time-format';
+import { useStore } from '../../src/hooks/use-store';
 import type { FakeServices } from '../fakes/fake-services';
-import { useStore } from './use-store';
 
 /** Lists what the app has asked iOS to show. Only an iPhone can draw the real layout. */
 export function LiveActivityList({ services }: { services: FakeServices }): ReactNode {

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { ALERT_ACTIONS, ALERT_ACTION_LABELS } from '../../src/domain/alert';
+import { useStore } from '../../src/hooks/use-store';
 import type { DeliveredAlert, FakeNotificationService } from '../fakes/fake-notification-service';
-import { useStore } from './use-store';
 
 const BANNER_TIMEOUT_MS = 15_000;
 const MAX_BANNER_COUNT = 2;

@@ -49,6 +49,6 @@ export function refreshTime(app: AppContext): void {
   app.time.set(getLocalTime(app.clock));
 }
 
-function getLocalTime(clock: Clock): LocalTime {
+export function getLocalTime(clock: Clock): LocalTime {
   return { nowMs: clock.getNowMs(), ...clock.getTimeSettings() };
 }

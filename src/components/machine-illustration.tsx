@@ -7,7 +7,8 @@ import { ColorDot } from '../ui/color-dot';
 import { RADIUS, SPACING, useTheme } from '../ui/theme';
 import { MachineDoor } from './machine-door';
 
-const WASHER = { color: MACHINE_COLORS[0].hex, machineType: 'washer' } as const;
+/** The machine drawn where none of the user's applies. */
+export const GENERIC_WASHER = { color: MACHINE_COLORS[0].hex, machineType: 'washer' } as const;
 
 /** A whole washing machine, for empty states. */
 export function MachineIllustration({ runStatus }: { runStatus?: RunStatus }): ReactNode {
@@ -20,9 +21,9 @@ export function MachineIllustration({ runStatus }: { runStatus?: RunStatus }): R
       <View style={[styles.panel, { borderColor: colors.border }]}>
         <View style={[styles.drawer, { backgroundColor: colors.border }]} />
         <ColorDot color={colors.border} />
-        <ColorDot color={WASHER.color} />
+        <ColorDot color={GENERIC_WASHER.color} />
       </View>
-      <MachineDoor machine={WASHER} runStatus={runStatus} size={112} />
+      <MachineDoor machine={GENERIC_WASHER} runStatus={runStatus} size={112} />
     </View>
   );
 }

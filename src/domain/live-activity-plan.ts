@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import { HOUR_MS } from './instant';
 import type { Machine, MachineType } from './machine';
 import type { Run } from './run';
@@ -63,7 +65,7 @@ export function getLiveActivityPlan(input: LiveActivityPlanInput): LiveActivityP
       continue;
     }
     unmatchedContents.delete(content.runId);
-    if (isActive && JSON.stringify(content) !== JSON.stringify(record.content)) {
+    if (isActive && !isEqual(content, record.content)) {
       updates.push({ id, content });
     }
   }

@@ -1,9 +1,7 @@
-import { useSyncExternalStore } from 'react';
-
 import type { AlertStatus } from '../domain/alert-status';
 import { useApp } from './use-app';
+import { useStore } from './use-store';
 
 export function useAlertStatus(): AlertStatus {
-  const { alertStatus } = useApp();
-  return useSyncExternalStore(alertStatus.subscribe, alertStatus.get);
+  return useStore(useApp().alertStatus);
 }

@@ -1,7 +1,8 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 
 import type { Database } from '../db/database';
 import { useApp } from './use-app';
+import { useStore } from './use-store';
 
 /**
  * Runs `query` during the first render, and again after each commit.
@@ -17,7 +18,7 @@ export function useDatabaseQuery(
   argument?: unknown,
 ): unknown {
   const { database, revision } = useApp();
-  const currentRevision = useSyncExternalStore(revision.subscribe, revision.get);
+  const currentRevision = useStore(revision);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- currentRevision stands for the rows.
   return useMemo(() => query(database, argument), [query, database, argument, currentRevision]);
 }

@@ -1,9 +1,10 @@
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 
 import { purchasePremium, restorePremium } from '../actions/premium-actions';
 import { useSetSnackbar } from '../ui/snackbar-provider';
 import { useApp } from './use-app';
 import { useErrorGuard } from './use-error-guard';
+import { useStore } from './use-store';
 
 export const STORE_MESSAGES = {
   purchased: 'Premium is active. Thank you!',
@@ -28,7 +29,7 @@ export function useStoreRequests(): StoreRequests {
   const app = useApp();
   const guardErrors = useErrorGuard();
   const setSnackbar = useSetSnackbar();
-  const purchaseStatus = useSyncExternalStore(app.purchaseStatus.subscribe, app.purchaseStatus.get);
+  const purchaseStatus = useStore(app.purchaseStatus);
   const [isRestoring, setIsRestoring] = useState(false);
 
   function showOutcome(request: Promise<keyof typeof STORE_MESSAGES>): Promise<void> {

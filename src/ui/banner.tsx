@@ -53,7 +53,7 @@ export function Banner({ tone, icon, title, description, action }: BannerProps):
         {action && (
           <Touchable
             aria-label={action.label}
-            onPress={() => action.onPress()}
+            onPress={action.onPress}
             style={[styles.action, { backgroundColor: actionColor }]}
           >
             <Text variant="secondaryStrong" color={foreground}>

@@ -36,7 +36,7 @@ export function Button(props: ButtonProps): ReactNode {
       aria-label={spokenLabel ?? label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, { backgroundColor: colors[background] }]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}

@@ -24,7 +24,7 @@ export function Chip(props: ChipProps): ReactNode {
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.touchTarget, isOnCard && styles.growing]}
     >
       <View

@@ -19,7 +19,7 @@ export function IconButton(props: IconButtonProps): ReactNode {
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, backgroundColor && { backgroundColor: colors[backgroundColor] }]}
     >
       <Icon glyph={icon} color={color} />

@@ -32,7 +32,7 @@ export function ListRow({ isLink = false, onPress, ...content }: ListRowProps): 
     );
   }
   return (
-    <Touchable aria-label={spokenLabel} onPress={() => onPress()} style={rowStyles.row}>
+    <Touchable aria-label={spokenLabel} onPress={onPress} style={rowStyles.row}>
       <RowContent {...content} />
       {isLink && <Icon glyph={ChevronRight} size={18} />}
     </Touchable>

@@ -21,7 +21,7 @@ export function RadioRow({ label, value, isSelected, onPress }: RadioRowProps): 
       role="radio"
       aria-label={value === undefined ? label : `${label}, ${value}`}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={rowStyles.row}
     >
       {isSelected ? <Icon glyph={CircleCheck} color="accent" /> : <Icon glyph={Circle} />}

@@ -4,14 +4,21 @@ import { createAnimatedComponent, useReducedMotion } from 'react-native-reanimat
 
 const AnimatedPressable = createAnimatedComponent(Pressable);
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   'aria-label': string;
   style?: StyleProp<ViewStyle>;
+  /** Called with no argument, so that a function with optional parameters can be passed as it is. */
+  onPress(): void;
   children: ReactNode;
 }
 
 /** The base of every control: it requires a name, has a role, and shows that it is pressed. */
-export function Touchable({ role = 'button', style, ...props }: TouchableProps): ReactNode {
+export function Touchable({
+  role = 'button',
+  style,
+  onPress,
+  ...props
+}: TouchableProps): ReactNode {
   const [isPressed, setIsPressed] = useState(false);
   const isMotionReduced = useReducedMotion();
   const restingOpacity = props.disabled ? 0.5 : 1;
@@ -19,6 +26,7 @@ export function Touchable({ role = 'button', style, ...props }: TouchableProps):
     <AnimatedPressable
       {...props}
       role={role}
+      onPress={() => onPress()}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       style={[

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MachineDoor } from '../../components/machine-door';
-import { MACHINE_COLORS } from '../../domain/machine';
+import { GENERIC_WASHER } from '../../components/machine-illustration';
 import { FREE_PRESET_LIMIT } from '../../domain/premium';
 import { useIsPremium } from '../../hooks/use-premium';
 import { Button } from '../../ui/button';
@@ -17,8 +17,6 @@ import { StackScreen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { PurchaseOptions } from './purchase-options';
-
-const HERO_MACHINE = { color: MACHINE_COLORS[0].hex, machineType: 'washer' } as const;
 
 const HEADER_OPTIONS = {
   headerBackVisible: false,
@@ -32,7 +30,7 @@ export function PremiumScreen(): ReactNode {
       <Stack.Screen options={HEADER_OPTIONS} />
       <View style={styles.hero}>
         <MachineDoor
-          machine={HERO_MACHINE}
+          machine={GENERIC_WASHER}
           runStatus={isPremium ? 'finished' : 'running'}
           size={112}
         />

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import type { Store } from '../../src/actions/store';
+import type { Store } from '../actions/store';
 
 export function useStore<Value>(store: Store<Value>): Value {
   return useSyncExternalStore(store.subscribe, store.get);
